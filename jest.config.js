@@ -1,0 +1,47 @@
+// A zone with daylight saving time, so that local-midnight logic is exercised.
+process.env.TZ = "America/New_York";
+
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+// Suites without React skip the React Native preset, which takes 40 s on a cold cache.
+const nodeProject = {
+  displayName: "node",
+  testMatch: ["<rootDir>/test/**/*.test.ts"],
+  moduleNameMapper,
+  transform: {
+    "\\.[jt]s$": [
+      "babel-jest",
+      {
+        configFile: false,
+        presets: ["@babel/preset-typescript"],
+        plugins: ["@babel/plugin-transform-modules-commonjs"],
+      },
+    ],
+  },
+  transformIgnorePatterns: ["/node_modules/(?!d3-|internmap)"],
+};
+
+function createPhoneProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/**/*.test.tsx"],
+    moduleNameMapper,
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      "/node_modules/(?!.*(react-native|expo|react-navigation|nativewind|flash-list|d3-|internmap))",
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    nodeProject,
+    createPhoneProject("ios"),
+    createPhoneProject("android"),
+  ],
+};
