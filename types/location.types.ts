@@ -1,0 +1,36 @@
+import type { EpochSeconds, TimeRange } from "@/types/common.types";
+import type { Channel, SeriesLimits } from "@/types/reading.types";
+
+export type FlooringType = "strip" | "plank";
+export type SubfloorMaterial = "wood" | "concrete";
+
+export interface Location {
+  id: string;
+  name: string;
+  notes: string | null;
+  flooringType: FlooringType | null;
+  subfloorMaterial: SubfloorMaterial | null;
+  createdAt: EpochSeconds;
+  updatedAt: EpochSeconds;
+}
+
+/** The logger's settings when a placement was closed. */
+export interface PlacementSnapshot {
+  nickname: string | null;
+  /** Keyed by the channel that the logger reports. */
+  limits: Partial<Record<Channel, SeriesLimits>>;
+}
+
+/**
+ * A logger's stay at a location. `from` is MIN_TIME when it starts at the
+ * oldest record, and `to` is MAX_TIME while the placement is open.
+ */
+export interface Placement extends TimeRange {
+  id: number;
+  loggerId: string;
+  locationId: string;
+  /** Where a single-sensor logger is installed; applied when reading. */
+  channelLabel: Channel | null;
+  /** Null while the placement is open. */
+  snapshot: PlacementSnapshot | null;
+}

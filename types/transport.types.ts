@@ -1,0 +1,114 @@
+// The logger-level Bluetooth port. Implementations reject with LoggerError.
+import type {
+  EpochSeconds,
+  TimeRange,
+  Unsubscribe,
+} from "@/types/common.types";
+import type { LoggerCapabilities, LoggerModel } from "@/types/logger.types";
+import type { Radio } from "@/types/radio.types";
+import type { Channel, Measurement } from "@/types/reading.types";
+
+export interface ChannelMeasurement extends Measurement {
+  channel: Channel;
+}
+
+export interface LiveSample extends ChannelMeasurement {
+  at: EpochSeconds;
+}
+
+export interface LoggerAddress {
+  model: LoggerModel;
+  /** From a scan this can be provisional; `LoggerLink.serial` is final. */
+  serial: string;
+  /** When null or stale, the transport scans for the serial. */
+  bluetoothId: string | null;
+}
+
+export interface DiscoveredLogger extends LoggerAddress {
+  bluetoothId: string;
+  rssi: number | null;
+  /** Empty when the advertisement carries no values. */
+  measurements: ChannelMeasurement[];
+  /** User-facing advice, such as how to turn off encrypted advertisements. */
+  notice: string | null;
+}
+
+export interface ClockReading {
+  phoneTime: EpochSeconds;
+  loggerTime: EpochSeconds;
+  /** Opaque, driver-owned position of the newest record at that moment. */
+  logPosition: string;
+}
+
+export interface ConnectOptions {
+  signal: AbortSignal;
+  /** Awaited before the clock is set. Not called for a logger without a clock. */
+  onClockRead(serial: string, reading: ClockReading): Promise<void>;
+}
+
+export interface HistoryRecord {
+  /** Assigned by the app: consecutive from the cursor's lastSeq + 1. */
+  seq: number;
+  /** Logger time before correction, or phone time for a logger without a clock. */
+  time: EpochSeconds;
+  /** The record's own interval, else the records' regular spacing, at most 24 h. */
+  intervalSeconds: number;
+  measurements: ChannelMeasurement[];
+}
+
+export interface HistoryCursor {
+  lastSeq: number;
+  bookmark: string | null;
+}
+
+/** Records that the logger discarded before they were downloaded. */
+export type HistoryLoss =
+  { kind: "count"; recordCount: number } | { kind: "span"; span: TimeRange };
+
+export interface HistoryBatch {
+  /** New records only, oldest first. May be empty when only the bookmark changes. */
+  records: HistoryRecord[];
+  /** The resume position after these records. */
+  bookmark: string;
+  /** What was lost between the previous saved record and this batch. */
+  loss: HistoryLoss | null;
+}
+
+export interface HistoryProgress {
+  receivedCount: number;
+  /** Null when unknown; may be an estimate. */
+  expectedCount: number | null;
+}
+
+export interface FetchOptions {
+  signal: AbortSignal;
+  onProgress(progress: HistoryProgress): void;
+}
+
+export interface LoggerLink {
+  serial: string;
+  bluetoothId: string;
+  readCapabilities(): Promise<LoggerCapabilities>;
+  writeInterval(minutes: number): Promise<void>;
+  subscribeLive(onSample: (sample: LiveSample) => void): Unsubscribe;
+  /** Awaits onBatch before delivering the next batch, and rejects if onBatch rejects. */
+  fetchAfter(
+    cursor: HistoryCursor,
+    onBatch: (batch: HistoryBatch) => Promise<void>,
+    options: FetchOptions,
+  ): Promise<void>;
+  onDrop(listener: () => void): Unsubscribe;
+  close(): Promise<void>;
+}
+
+export interface LoggerTransport extends Pick<
+  Radio,
+  "onStateChange" | "requestPermission"
+> {
+  scan(
+    onFound: (logger: DiscoveredLogger) => void,
+    onError: (error: Error) => void,
+  ): Unsubscribe;
+  /** Reads the logger's clock, then sets it from the phone. */
+  connect(address: LoggerAddress, options: ConnectOptions): Promise<LoggerLink>;
+}
