@@ -1,0 +1,85 @@
+import { eq } from "drizzle-orm";
+
+import { LOGGER_MODELS } from "@/constants/loggerModels";
+import type { DatabaseHandle } from "@/database/connection";
+import { loggers, series } from "@/database/schema";
+import type { Logger } from "@/types/logger.types";
+import { AppError } from "@/utils/errors";
+
+export type NewLogger = typeof loggers.$inferInsert;
+export type Series = typeof series.$inferSelect;
+
+/** Inserts the logger and one series for each channel of its model. */
+export async function insertLogger(
+  db: DatabaseHandle,
+  newLogger: NewLogger,
+): Promise<Logger> {
+  const [logger] = await db.orm.insert(loggers).values(newLogger).returning();
+  const { channels } = LOGGER_MODELS[logger.model];
+  await db.orm
+    .insert(series)
+    .values(channels.map((channel) => ({ loggerId: logger.id, channel })));
+  return logger;
+}
+
+export async function findLogger(
+  db: DatabaseHandle,
+  loggerId: string,
+): Promise<Logger | null> {
+  const [logger] = await db.orm
+    .select()
+    .from(loggers)
+    .where(eq(loggers.id, loggerId));
+  return logger ?? null;
+}
+
+export async function findLoggerBySerial(
+  db: DatabaseHandle,
+  serial: string,
+): Promise<Logger | null> {
+  const [logger] = await db.orm
+    .select()
+    .from(loggers)
+    .where(eq(loggers.serial, serial));
+  return logger ?? null;
+}
+
+export async function getLogger(
+  db: DatabaseHandle,
+  loggerId: string,
+): Promise<Logger> {
+  const logger = await findLogger(db, loggerId);
+  if (!logger)
+    throw new AppError(
+      `No logger with id ${loggerId}`,
+      "This logger has been forgotten.",
+    );
+  return logger;
+}
+
+export async function updateLogger(
+  db: DatabaseHandle,
+  loggerId: string,
+  changes: Partial<Omit<Logger, "id" | "serial" | "model">>,
+): Promise<void> {
+  await db.orm.update(loggers).set(changes).where(eq(loggers.id, loggerId));
+}
+
+/** Cascades to the logger's series, readings, placements, thresholds and alerts. */
+export async function deleteLogger(
+  db: DatabaseHandle,
+  loggerId: string,
+): Promise<void> {
+  await db.orm.delete(loggers).where(eq(loggers.id, loggerId));
+}
+
+export async function listSeries(
+  db: DatabaseHandle,
+  loggerId: string,
+): Promise<Series[]> {
+  return db.orm
+    .select()
+    .from(series)
+    .where(eq(series.loggerId, loggerId))
+    .orderBy(series.id);
+}

@@ -1,0 +1,77 @@
+CREATE TABLE `thresholds` (
+	`series_id` integer NOT NULL,
+	`metric` text NOT NULL,
+	`min_value` integer,
+	`max_value` integer,
+	`enabled` integer NOT NULL,
+	PRIMARY KEY(`series_id`, `metric`),
+	FOREIGN KEY (`series_id`) REFERENCES `series`(`id`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE TABLE `locations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`notes` text,
+	`flooring_type` text,
+	`subfloor_material` text,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `placements` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`logger_id` text NOT NULL,
+	`location_id` text NOT NULL,
+	`from_time` integer NOT NULL,
+	`to_time` integer NOT NULL,
+	`channel_label` text,
+	`snapshot` text,
+	FOREIGN KEY (`logger_id`) REFERENCES `loggers`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`location_id`) REFERENCES `locations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `placements_by_logger` ON `placements` (`logger_id`,`from_time`);--> statement-breakpoint
+CREATE INDEX `placements_by_location` ON `placements` (`location_id`);--> statement-breakpoint
+CREATE TABLE `loggers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`serial` text NOT NULL,
+	`model` text NOT NULL,
+	`nickname` text,
+	`bluetooth_id` text,
+	`firmware` text,
+	`battery_pct` integer,
+	`interval_minutes` real,
+	`supported_interval_minutes` text NOT NULL,
+	`interval_change_erases_log` integer NOT NULL,
+	`record_count` integer,
+	`record_capacity` integer,
+	`capabilities_read_at` integer NOT NULL,
+	`last_download_at` integer,
+	`last_seq` integer DEFAULT 0 NOT NULL,
+	`bookmark` text,
+	`was_ever_placed` integer DEFAULT false NOT NULL,
+	`added_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `loggers_serial_unique` ON `loggers` (`serial`);--> statement-breakpoint
+CREATE TABLE `series` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`logger_id` text NOT NULL,
+	`channel` text NOT NULL,
+	FOREIGN KEY (`logger_id`) REFERENCES `loggers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `series_logger_id_channel_unique` ON `series` (`logger_id`,`channel`);--> statement-breakpoint
+CREATE TABLE `readings` (
+	`series_id` integer NOT NULL,
+	`recorded_at` integer NOT NULL,
+	`seq` integer NOT NULL,
+	`temp_c` integer,
+	`rh` integer,
+	`interval_seconds` integer NOT NULL,
+	`flags` integer NOT NULL,
+	PRIMARY KEY(`series_id`, `recorded_at`, `seq`),
+	FOREIGN KEY (`series_id`) REFERENCES `series`(`id`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
+CREATE UNIQUE INDEX `readings_by_seq` ON `readings` (`series_id`,`seq`);
