@@ -1,0 +1,69 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ComponentProps, ReactNode } from "react";
+import DateTimePicker from "react-native-ui-datepicker";
+
+import { Icon } from "@/components/shared/Icon";
+import { FONT_FAMILIES, RADII, TYPE_SCALE } from "@/constants/theme";
+import { useThemeColors } from "@/hooks/useThemeColors";
+
+const TOUCH_TARGET = {
+  minWidth: 44,
+  minHeight: 44,
+  alignItems: "center",
+  justifyContent: "center",
+} as const;
+
+/** react-native-ui-datepicker in the app's theme. */
+export function Calendar(
+  props: ComponentProps<typeof DateTimePicker>,
+): ReactNode {
+  const colors = useThemeColors();
+  const label = {
+    color: colors.ink,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TYPE_SCALE.body.fontSize,
+  };
+  const strongLabel = { ...label, fontFamily: FONT_FAMILIES.semibold };
+  const selectedCell = {
+    backgroundColor: colors.action,
+    borderRadius: RADII.control,
+  };
+  const selectedLabel = { ...strongLabel, color: colors.onAction };
+  return (
+    <DateTimePicker
+      {...props}
+      components={{
+        IconPrev: <Icon icon={ChevronLeft} color="ink" />,
+        IconNext: <Icon icon={ChevronRight} color="ink" />,
+      }}
+      styles={{
+        button_prev: TOUCH_TARGET,
+        button_next: TOUCH_TARGET,
+        month_selector: TOUCH_TARGET,
+        year_selector: TOUCH_TARGET,
+        month_selector_label: strongLabel,
+        year_selector_label: strongLabel,
+        weekday_label: {
+          ...label,
+          color: colors.muted,
+          fontSize: TYPE_SCALE.caption.fontSize,
+        },
+        day_label: label,
+        month_label: label,
+        year_label: label,
+        today_label: { ...strongLabel, color: colors.accent },
+        disabled_label: { color: colors.outline },
+        range_fill: { backgroundColor: colors.goodWash },
+        range_middle: { backgroundColor: colors.goodWash },
+        range_middle_label: label,
+        selected: selectedCell,
+        selected_label: selectedLabel,
+        selected_month: selectedCell,
+        selected_month_label: selectedLabel,
+        selected_year: selectedCell,
+        selected_year_label: selectedLabel,
+      }}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { type Tone, TONE_STYLES } from "@/components/shared/tones";
+import type { ColorName } from "@/constants/theme";
+import { useThemeColors } from "@/hooks/useThemeColors";
+
+interface IconProps {
+  icon: LucideIcon;
+  color: ColorName;
+  size?: number;
+}
+
+/** Decorative: the surrounding control or text carries the accessible name. */
+export function Icon({ icon: Glyph, color, size = 20 }: IconProps): ReactNode {
+  const colors = useThemeColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}
+
+export function IconCircle({
+  icon,
+  tone,
+}: {
+  icon: LucideIcon;
+  tone: Tone;
+}): ReactNode {
+  const { color, washClass } = TONE_STYLES[tone];
+  return (
+    <View
+      className={`size-10 items-center justify-center rounded-full ${washClass}`}
+    >
+      <Icon icon={icon} color={color} size={18} />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1; clamped, because a total can be an estimate. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
+  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-2 overflow-hidden rounded-full bg-divider"
+    >
+      <View
+        className="h-full rounded-full bg-accent"
+        style={{ width: `${percent}%` }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/shared/AppText";
+import { Card } from "@/components/shared/Card";
+import { Icon, IconCircle } from "@/components/shared/Icon";
+import type { Tone } from "@/components/shared/tones";
+
+interface RowCardProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  metadata?: string;
+  /** Usually a StatusPill. A pressable card without one shows a chevron. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  testID?: string;
+  /** Shown below the row, usually a ReadingsStrip. */
+  children?: ReactNode;
+}
+
+export function RowCard({
+  icon,
+  tone = "good",
+  title,
+  metadata,
+  trailing,
+  onPress,
+  testID,
+  children,
+}: RowCardProps): ReactNode {
+  return (
+    <Card onPress={onPress} testID={testID}>
+      <View className="flex-row items-center gap-2.5">
+        <IconCircle icon={icon} tone={tone} />
+        <View className="flex-1">
+          <AppText weight="semibold">{title}</AppText>
+          {!!metadata && (
+            <AppText variant="caption" color="muted">
+              {metadata}
+            </AppText>
+          )}
+        </View>
+        {trailing ??
+          (onPress && <Icon icon={ChevronRight} color="muted" size={18} />)}
+      </View>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import {
+  HeaderBand,
+  type HeaderBandProps,
+} from "@/components/shared/HeaderBand";
+
+interface ScreenFrameProps extends HeaderBandProps {
+  /** A ScrollBody or a FixedBody, then optionally an ActionBar. */
+  children: ReactNode;
+}
+
+/** The frame of every screen: the header band above a canvas that shrinks for the keyboard. */
+export function Screen({
+  children,
+  ...headerProps
+}: ScreenFrameProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    // Edge-to-edge Android no longer resizes the window, so both platforms need padding.
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <HeaderBand {...headerProps} />
+      <View
+        className="flex-1 bg-canvas"
+        style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A scrolling stack of cards. */
+export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
+    >
+      <View className="w-full max-w-3xl grow gap-3 self-center p-4">
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Fills the screen without scrolling, for a list that scrolls and pads itself. */
+export function FixedBody({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View className="w-full max-w-3xl flex-1 self-center">{children}</View>
+  );
+}
