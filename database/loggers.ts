@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 
 import { LOGGER_MODELS } from "@/constants/loggerModels";
 import type { DatabaseHandle } from "@/database/connection";
-import { loggers, series } from "@/database/schema";
+import { forgottenLoggers, loggers, series } from "@/database/schema";
 import type { Logger } from "@/types/logger.types";
 import { AppError } from "@/utils/errors";
 
@@ -14,7 +14,14 @@ export async function insertLogger(
   db: DatabaseHandle,
   newLogger: NewLogger,
 ): Promise<Logger> {
-  const [logger] = await db.orm.insert(loggers).values(newLogger).returning();
+  const tombstones = await db.orm
+    .delete(forgottenLoggers)
+    .where(eq(forgottenLoggers.serial, newLogger.serial))
+    .returning();
+  const [logger] = await db.orm
+    .insert(loggers)
+    .values({ wasEverPlaced: tombstones.length > 0, ...newLogger })
+    .returning();
   const { channels } = LOGGER_MODELS[logger.model];
   await db.orm
     .insert(series)
@@ -70,7 +77,12 @@ export async function deleteLogger(
   db: DatabaseHandle,
   loggerId: string,
 ): Promise<void> {
-  await db.orm.delete(loggers).where(eq(loggers.id, loggerId));
+  const [logger] = await db.orm
+    .delete(loggers)
+    .where(eq(loggers.id, loggerId))
+    .returning();
+  if (logger?.wasEverPlaced)
+    await db.orm.insert(forgottenLoggers).values({ serial: logger.serial });
 }
 
 export async function listSeries(

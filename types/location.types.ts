@@ -14,6 +14,9 @@ export interface Location {
   updatedAt: EpochSeconds;
 }
 
+/** The fields of a location that the user edits. */
+export type LocationFields = Omit<Location, "id" | "createdAt" | "updatedAt">;
+
 /** The logger's settings when a placement was closed. */
 export interface PlacementSnapshot {
   nickname: string | null;
@@ -33,4 +36,17 @@ export interface Placement extends TimeRange {
   channelLabel: Channel | null;
   /** Null while the placement is open. */
   snapshot: PlacementSnapshot | null;
+}
+
+export interface NamedPlacement extends Placement {
+  locationName: string;
+}
+
+export interface LoggerMove {
+  loggerId: string;
+  /** Null takes the logger off its location. */
+  locationId: string | null;
+  channelLabel: Channel | null;
+  /** Defaults to the oldest record for a logger that was never placed, else to the current time. */
+  time?: EpochSeconds;
 }

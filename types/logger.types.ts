@@ -19,6 +19,12 @@ export interface LoggerCapabilities {
   recordCapacity: number | null;
 }
 
+/** The number of records that were awaiting download at a given time. */
+export interface RecordBacklog {
+  time: EpochSeconds;
+  recordCount: number;
+}
+
 export interface Logger extends LoggerCapabilities {
   id: string;
   serial: string;
@@ -28,10 +34,12 @@ export interface Logger extends LoggerCapabilities {
   bluetoothId: string | null;
   capabilitiesReadAt: EpochSeconds;
   lastDownloadAt: EpochSeconds | null;
+  /** The memory estimate's starting point when the interval changed after the last download. */
+  backlogAtIntervalChange: RecordBacklog | null;
   lastSeq: number;
   /** Opaque resume position, owned by the logger's driver. */
   bookmark: string | null;
-  /** Only a first placement starts at the oldest record, also after its location is deleted. */
+  /** Only a first placement starts at the oldest record, also after its location is deleted or the logger is forgotten. */
   wasEverPlaced: boolean;
   addedAt: EpochSeconds;
 }

@@ -32,6 +32,10 @@ CREATE TABLE `placements` (
 --> statement-breakpoint
 CREATE INDEX `placements_by_logger` ON `placements` (`logger_id`,`from_time`);--> statement-breakpoint
 CREATE INDEX `placements_by_location` ON `placements` (`location_id`);--> statement-breakpoint
+CREATE TABLE `forgotten_loggers` (
+	`serial` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `loggers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`serial` text NOT NULL,
@@ -47,6 +51,7 @@ CREATE TABLE `loggers` (
 	`record_capacity` integer,
 	`capabilities_read_at` integer NOT NULL,
 	`last_download_at` integer,
+	`backlog_at_interval_change` text,
 	`last_seq` integer DEFAULT 0 NOT NULL,
 	`bookmark` text,
 	`was_ever_placed` integer DEFAULT false NOT NULL,

@@ -6,7 +6,7 @@ import {
   unique,
 } from "drizzle-orm/sqlite-core";
 
-import type { LoggerModel } from "@/types/logger.types";
+import type { LoggerModel, RecordBacklog } from "@/types/logger.types";
 import type { Channel } from "@/types/reading.types";
 
 export const loggers = sqliteTable("loggers", {
@@ -28,12 +28,20 @@ export const loggers = sqliteTable("loggers", {
   recordCapacity: integer("record_capacity"),
   capabilitiesReadAt: integer("capabilities_read_at").notNull(),
   lastDownloadAt: integer("last_download_at"),
+  backlogAtIntervalChange: text("backlog_at_interval_change", {
+    mode: "json",
+  }).$type<RecordBacklog>(),
   lastSeq: integer("last_seq").notNull().default(0),
   bookmark: text("bookmark"),
   wasEverPlaced: integer("was_ever_placed", { mode: "boolean" })
     .notNull()
     .default(false),
   addedAt: integer("added_at").notNull(),
+});
+
+/** Preserves wasEverPlaced for a forgotten logger, whose memory still holds its earlier locations' records. */
+export const forgottenLoggers = sqliteTable("forgotten_loggers", {
+  serial: text("serial").primaryKey(),
 });
 
 /** One sensor of one logger. `channel` is the one the logger reports and never changes. */
