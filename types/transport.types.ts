@@ -18,8 +18,9 @@ export interface LiveSample extends ChannelMeasurement {
 
 export interface LoggerAddress {
   model: LoggerModel;
-  /** From a scan this can be provisional; `LoggerLink.serial` is final. */
   serial: string;
+  /** Set by a scan when the final serial, `LoggerLink.serial`, is known only after connecting. */
+  isSerialProvisional?: boolean;
   /** When null or stale, the transport scans for the serial. */
   bluetoothId: string | null;
 }
@@ -40,17 +41,33 @@ export interface ClockReading {
   logPosition: string;
 }
 
+/** The clock readings that surround a record with no known clock jump in between. */
+export interface ClockAnchors {
+  /** The last such reading taken before the record was logged. */
+  before: ClockReading | null;
+  /** The first such reading taken after the record was logged. */
+  after: ClockReading | null;
+  /** The clock jumped, and the protocol does not reveal on which side of the record. */
+  hasUnlocatedJump: boolean;
+  /** The oscillator's tolerance, which limits how far from a single anchor a time is exact. */
+  maxDriftPpm: number;
+}
+
 export interface ConnectOptions {
   signal: AbortSignal;
-  /** Awaited before the clock is set. Not called for a logger without a clock. */
+  /** Awaited once the serial is verified, before the clock is read. */
+  onIdentified(link: LoggerLink): Promise<void>;
+  /** Awaited before the clock is set, and again after it. Not called for a logger without a clock. */
   onClockRead(serial: string, reading: ClockReading): Promise<void>;
 }
 
 export interface HistoryRecord {
-  /** Assigned by the app: consecutive from the cursor's lastSeq + 1. */
+  /** Assigned by the transport: consecutive from the cursor's lastSeq + 1. */
   seq: number;
   /** Logger time before correction, or phone time for a logger without a clock. */
   time: EpochSeconds;
+  /** Absent for a logger without a clock. */
+  clockAnchors?: ClockAnchors;
   /** The record's own interval, else the records' regular spacing, at most 24 h. */
   intervalSeconds: number;
   measurements: ChannelMeasurement[];
@@ -59,6 +76,8 @@ export interface HistoryRecord {
 export interface HistoryCursor {
   lastSeq: number;
   bookmark: string | null;
+  /** Oldest first: the last reading before the previous complete download, and all since. */
+  clockReadings: ClockReading[];
 }
 
 /** Records that the logger discarded before they were downloaded. */

@@ -1,3 +1,23 @@
+CREATE TABLE `alert_events` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`series_id` integer NOT NULL,
+	`metric` text NOT NULL,
+	`bound` text NOT NULL,
+	`limit_value` integer NOT NULL,
+	`occurred_at` integer NOT NULL,
+	`value` integer NOT NULL,
+	`ended_at` integer NOT NULL,
+	`end_reason` text,
+	`downloaded_peak` integer,
+	`live` text,
+	`acknowledged_at` integer,
+	FOREIGN KEY (`series_id`) REFERENCES `series`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `alert_events_by_start` ON `alert_events` (`occurred_at`);--> statement-breakpoint
+CREATE INDEX `alert_events_by_end` ON `alert_events` (`series_id`,`ended_at`);--> statement-breakpoint
+CREATE INDEX `alert_events_unresolved` ON `alert_events` (`series_id`,`ended_at`) WHERE end_reason IS NULL;--> statement-breakpoint
+CREATE INDEX `alert_events_unacknowledged` ON `alert_events` (`series_id`,`occurred_at`) WHERE acknowledged_at IS NULL;--> statement-breakpoint
 CREATE TABLE `thresholds` (
 	`series_id` integer NOT NULL,
 	`metric` text NOT NULL,
@@ -8,6 +28,38 @@ CREATE TABLE `thresholds` (
 	FOREIGN KEY (`series_id`) REFERENCES `series`(`id`) ON UPDATE no action ON DELETE cascade
 ) WITHOUT ROWID;
 --> statement-breakpoint
+CREATE TABLE `clock_corrections` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`logger_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`offset_seconds` integer NOT NULL,
+	`from_time` integer NOT NULL,
+	`to_time` integer NOT NULL,
+	`record_count` integer NOT NULL,
+	FOREIGN KEY (`logger_id`) REFERENCES `loggers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `clock_corrections_by_logger` ON `clock_corrections` (`logger_id`);--> statement-breakpoint
+CREATE TABLE `clock_readings` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`logger_id` text NOT NULL,
+	`phone_time` integer NOT NULL,
+	`logger_time` integer NOT NULL,
+	`log_position` text NOT NULL,
+	FOREIGN KEY (`logger_id`) REFERENCES `loggers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `clock_readings_by_logger` ON `clock_readings` (`logger_id`);--> statement-breakpoint
+CREATE TABLE `record_losses` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`logger_id` text NOT NULL,
+	`from_time` integer NOT NULL,
+	`to_time` integer NOT NULL,
+	`record_count` integer,
+	FOREIGN KEY (`logger_id`) REFERENCES `loggers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `record_losses_by_logger` ON `record_losses` (`logger_id`);--> statement-breakpoint
 CREATE TABLE `locations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
