@@ -4,7 +4,10 @@ import type { SqlConnection, SqlValue } from "@/types/ports.types";
 
 const DATABASE_FILE_NAME = "stillgrain.db";
 
-/** Uses only expo-sqlite's async API; the sync API blocks the JavaScript thread. */
+/**
+ * Uses only expo-sqlite's async API; the sync API blocks the JavaScript thread.
+ * iOS binds every number as REAL, so SQL that needs integer division must CAST.
+ */
 export async function openSqliteConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_FILE_NAME);
   return {
@@ -16,7 +19,8 @@ export async function openSqliteConnection(): Promise<SqlConnection> {
         >([...params]);
         return await result.getAllAsync();
       } finally {
-        await statement.finalizeAsync();
+        // sqlite3_finalize fails only after a failed step, and its rejection would replace that step's error.
+        await Promise.allSettled([statement.finalizeAsync()]);
       }
     },
   };
