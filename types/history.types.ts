@@ -2,10 +2,17 @@
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import type {
   Limits,
+  NewReading,
   Quantity,
   Reading,
+  ReadingSource,
   SeriesSegment,
 } from "@/types/reading.types";
+
+/** A reading of a series that the caller already knows. */
+export interface StoredReading extends NewReading {
+  source: ReadingSource;
+}
 
 /** A reading with the segment that supplies its logger name and limits. */
 export interface SegmentReading extends Reading {

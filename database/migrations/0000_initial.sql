@@ -119,6 +119,30 @@ CREATE TABLE `series` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `series_logger_id_channel_unique` ON `series` (`logger_id`,`channel`);--> statement-breakpoint
+CREATE TABLE `reading_rollups` (
+	`series_id` integer NOT NULL,
+	`level` integer NOT NULL,
+	`bucket_index` integer NOT NULL,
+	`runs` text NOT NULL,
+	`suspect_count` integer NOT NULL,
+	`error_code_count` integer NOT NULL,
+	`time_estimated_count` integer NOT NULL,
+	`temp_min` integer NOT NULL,
+	`temp_max` integer NOT NULL,
+	`temp_sum` integer NOT NULL,
+	`rh_min` integer NOT NULL,
+	`rh_max` integer NOT NULL,
+	`rh_sum` integer NOT NULL,
+	`wood_moisture_min` integer NOT NULL,
+	`wood_moisture_max` integer NOT NULL,
+	`wood_moisture_sum` integer NOT NULL,
+	`dew_point_min` integer NOT NULL,
+	`dew_point_max` integer NOT NULL,
+	`dew_point_sum` integer NOT NULL,
+	PRIMARY KEY(`series_id`, `level`, `bucket_index`),
+	FOREIGN KEY (`series_id`) REFERENCES `series`(`id`) ON UPDATE no action ON DELETE cascade
+) WITHOUT ROWID;
+--> statement-breakpoint
 CREATE TABLE `readings` (
 	`series_id` integer NOT NULL,
 	`recorded_at` integer NOT NULL,

@@ -2,6 +2,7 @@ import {
   integer,
   primaryKey,
   sqliteTable,
+  text,
   uniqueIndex,
 } from "drizzle-orm/sqlite-core";
 
@@ -25,5 +26,36 @@ export const readings = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.seriesId, table.recordedAt, table.seq] }),
     uniqueIndex("readings_by_seq").on(table.seriesId, table.seq),
+  ],
+);
+
+/** Summaries of the readings in fixed UTC buckets. database/rollupRows.ts defines the encoding. */
+export const readingRollups = sqliteTable(
+  "reading_rollups",
+  {
+    seriesId: integer("series_id")
+      .notNull()
+      .references(() => series.id, { onDelete: "cascade" }),
+    level: integer("level").notNull(),
+    bucketIndex: integer("bucket_index").notNull(),
+    runs: text("runs").notNull(),
+    suspectCount: integer("suspect_count").notNull(),
+    errorCodeCount: integer("error_code_count").notNull(),
+    timeEstimatedCount: integer("time_estimated_count").notNull(),
+    tempMin: integer("temp_min").notNull(),
+    tempMax: integer("temp_max").notNull(),
+    tempSum: integer("temp_sum").notNull(),
+    rhMin: integer("rh_min").notNull(),
+    rhMax: integer("rh_max").notNull(),
+    rhSum: integer("rh_sum").notNull(),
+    woodMoistureMin: integer("wood_moisture_min").notNull(),
+    woodMoistureMax: integer("wood_moisture_max").notNull(),
+    woodMoistureSum: integer("wood_moisture_sum").notNull(),
+    dewPointMin: integer("dew_point_min").notNull(),
+    dewPointMax: integer("dew_point_max").notNull(),
+    dewPointSum: integer("dew_point_sum").notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.seriesId, table.level, table.bucketIndex] }),
   ],
 );

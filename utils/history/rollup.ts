@@ -1,0 +1,141 @@
+// A summary of consecutive readings. Merging two adjacent rollups equals summarizing all their
+// readings, so stored buckets and raw edges combine into exact figures for any range.
+import type { EpochSeconds } from "@/types/common.types";
+import type { ReadingCounts } from "@/types/history.types";
+import type { NewReading, Quantity } from "@/types/reading.types";
+import {
+  appendRun,
+  QUANTITY_BITS,
+  type ReadingRun,
+} from "@/utils/history/readingRuns";
+import { toHundredths } from "@/utils/units";
+import { getQuantityValue } from "@/utils/woodMoisture";
+
+export interface QuantityAggregate {
+  min: number;
+  minTime: EpochSeconds;
+  max: number;
+  maxTime: EpochSeconds;
+  /** The sum of the readings' intervals. */
+  weightSeconds: number;
+  /** The sum of hundredths times interval: an integer, so the order of addition does not matter. */
+  weightedSum: number;
+}
+
+export interface Rollup extends ReadingCounts {
+  runs: ReadingRun[];
+  /** One for each quantity that the rollup was built with, in that order; null without values. */
+  aggregates: (QuantityAggregate | null)[];
+}
+
+function createRollup(quantityCount: number): Rollup {
+  return {
+    readingCount: 0,
+    suspectCount: 0,
+    errorCodeCount: 0,
+    timeEstimatedCount: 0,
+    runs: [],
+    aggregates: new Array<null>(quantityCount).fill(null),
+  };
+}
+
+/** Returns the value that graphs and statistics use: null for an error code. */
+export function getUsableValue(
+  reading: NewReading,
+  quantity: Quantity,
+): number | null {
+  if (reading.quality === "errorCode") return null;
+  return getQuantityValue(reading, quantity);
+}
+
+function addAggregate(
+  total: QuantityAggregate | null,
+  addend: QuantityAggregate,
+): QuantityAggregate {
+  if (!total) return { ...addend };
+  const { min, minTime, max, maxTime } = addend;
+  if (min < total.min || (min === total.min && minTime < total.minTime)) {
+    total.min = min;
+    total.minTime = minTime;
+  }
+  if (max > total.max || (max === total.max && maxTime < total.maxTime)) {
+    total.max = max;
+    total.maxTime = maxTime;
+  }
+  total.weightSeconds += addend.weightSeconds;
+  total.weightedSum += addend.weightedSum;
+  return total;
+}
+
+function addReading(
+  rollup: Rollup,
+  reading: NewReading,
+  quantities: readonly Quantity[],
+): void {
+  const { recordedAt, intervalSeconds, quality } = reading;
+  let quantityMask = 0;
+  for (let index = 0; index < quantities.length; index++) {
+    const value = getUsableValue(reading, quantities[index]);
+    if (value === null) continue;
+    quantityMask |= QUANTITY_BITS[quantities[index]];
+    rollup.aggregates[index] = addAggregate(rollup.aggregates[index], {
+      min: value,
+      minTime: recordedAt,
+      max: value,
+      maxTime: recordedAt,
+      weightSeconds: intervalSeconds,
+      weightedSum: toHundredths(value) * intervalSeconds,
+    });
+  }
+  rollup.readingCount++;
+  if (quality === "suspect") rollup.suspectCount++;
+  if (quality === "errorCode") rollup.errorCodeCount++;
+  if (reading.isTimeEstimated) rollup.timeEstimatedCount++;
+  appendRun(rollup.runs, {
+    firstTime: recordedAt,
+    lastTime: recordedAt,
+    readingCount: 1,
+    intervalSeconds,
+    quantityMask,
+  });
+}
+
+function addRollup(total: Rollup, addend: Rollup): void {
+  total.readingCount += addend.readingCount;
+  total.suspectCount += addend.suspectCount;
+  total.errorCodeCount += addend.errorCodeCount;
+  total.timeEstimatedCount += addend.timeEstimatedCount;
+  for (const run of addend.runs) appendRun(total.runs, run);
+  addend.aggregates.forEach((aggregate, index) => {
+    if (aggregate)
+      total.aggregates[index] = addAggregate(
+        total.aggregates[index],
+        aggregate,
+      );
+  });
+}
+
+/** `readings` are in time order. */
+export function rollUpReadings(
+  readings: NewReading[],
+  quantities: readonly Quantity[],
+): Rollup {
+  const rollup = createRollup(quantities.length);
+  for (const reading of readings) addReading(rollup, reading, quantities);
+  return rollup;
+}
+
+/** The result's runs describe gaps only if `rollups` are of one series and in time order. */
+export function mergeRollups(
+  rollups: Rollup[],
+  quantities: readonly Quantity[],
+): Rollup {
+  const total = createRollup(quantities.length);
+  for (const rollup of rollups) addRollup(total, rollup);
+  return total;
+}
+
+/** The time of the first reading of a rollup that is not empty. */
+export function getRollupStart(rollup: Rollup): EpochSeconds {
+  return rollup.runs[0].firstTime;
+}
