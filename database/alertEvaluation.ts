@@ -1,0 +1,76 @@
+// Runs the alert rule against the stored breaches.
+import { METRICS } from "@/constants/channels";
+import { listBreaches, saveTimeline } from "@/database/breaches";
+import type { DatabaseHandle } from "@/database/connection";
+import { listSeriesSegments } from "@/database/seriesSegments";
+import type { AlertRuleResult, Breach } from "@/types/alert.types";
+import type { ReadingSource, SeriesSegment } from "@/types/reading.types";
+import {
+  type AlertReading,
+  CLOCK_TOLERANCE_SECONDS,
+  evaluateReadings,
+} from "@/utils/alerts/alertRule";
+import { getSegmentAt } from "@/utils/alerts/segmentAlignment";
+
+async function listSegmentsOfSeries(
+  db: DatabaseHandle,
+  seriesId: number,
+): Promise<SeriesSegment[]> {
+  const [[loggerId]] = await db.execute<[string]>(
+    "SELECT logger_id FROM series WHERE id = ?",
+    [seriesId],
+  );
+  const segments = await listSeriesSegments(db, { kind: "logger", loggerId });
+  return segments.filter((segment) => segment.seriesId === seriesId);
+}
+
+function countDownloadedBreaches(breaches: Breach[]): number {
+  return breaches.filter(({ downloadedPeak }) => downloadedPeak !== null)
+    .length;
+}
+
+/** Call it inside the transaction that saves `readings`. It writes only the breaches that changed. */
+export async function applyAlertRule(
+  db: DatabaseHandle,
+  seriesId: number,
+  source: ReadingSource,
+  readings: readonly AlertReading[],
+): Promise<AlertRuleResult> {
+  const result: AlertRuleResult = { breachCount: 0, notices: [] };
+  if (readings.length === 0) return result;
+  const segments = await listSegmentsOfSeries(db, seriesId);
+  const earliestTime = readings.reduce(
+    (time, { recordedAt }) => Math.min(time, recordedAt),
+    Infinity,
+  );
+  const seriesBreaches = await listBreaches(
+    db,
+    seriesId,
+    earliestTime - CLOCK_TOLERANCE_SECONDS,
+  );
+
+  for (const metric of METRICS) {
+    const breaches = seriesBreaches.filter(
+      (breach) => breach.metric === metric,
+    );
+    const timeline = evaluateReadings(breaches, readings, {
+      metric,
+      source,
+      segments,
+    });
+    await saveTimeline(db, { seriesId, metric }, breaches, timeline);
+
+    result.breachCount +=
+      countDownloadedBreaches(timeline) - countDownloadedBreaches(breaches);
+    if (source === "download") continue;
+    for (const { id, bound, limit, occurredAt, live } of timeline) {
+      const wasNotifiedBefore = breaches.some(
+        (breach) => breach.id === id && breach.live?.wasNotified,
+      );
+      if (!live?.wasNotified || wasNotifiedBefore) continue;
+      const segment = getSegmentAt(segments, occurredAt);
+      result.notices.push({ metric, bound, limit, value: live.peak, segment });
+    }
+  }
+  return result;
+}

@@ -1,0 +1,197 @@
+// The alert rule. The breaches of one metric form a timeline without overlaps, and a
+// threshold's state (none, below or above) at any time is the breach that covers that time.
+// Each reading is judged at its own recorded time, so old history cannot reset the live
+// state, and a breach that both sources show is stored once.
+import { MAX_TIME } from "@/constants/time";
+import type { Breach, BreachEndReason } from "@/types/alert.types";
+import type { EpochSeconds, TimeRange } from "@/types/common.types";
+import type {
+  Limits,
+  Metric,
+  ReadingSource,
+  SeriesSegment,
+  TimedMeasurement,
+} from "@/types/reading.types";
+import {
+  addDownloadedValue,
+  addLiveValue,
+  endBreach,
+  isBeyond,
+  mergeBreaches,
+} from "@/utils/alerts/breach";
+import {
+  alignWithSegments,
+  getProvisionalEnd,
+  getSegmentAt,
+} from "@/utils/alerts/segmentAlignment";
+import { getBreachedBound } from "@/utils/limits";
+import { isInRange } from "@/utils/timeRange";
+import { roundToHundredths } from "@/utils/units";
+
+/** In % RH or °C, whichever temperature unit is displayed. */
+const HYSTERESIS = 1;
+
+/** Downloaded times are not corrected for a clock offset up to this size. */
+export const CLOCK_TOLERANCE_SECONDS = 120;
+
+/** Only downloaded readings have an interval. */
+export type AlertReading = TimedMeasurement & { intervalSeconds?: number };
+
+interface RuleContext {
+  metric: Metric;
+  source: ReadingSource;
+  segments: readonly SeriesSegment[];
+}
+
+/** One value with the limits and span of the segment that contains it. */
+interface Sample {
+  time: EpochSeconds;
+  value: number;
+  source: ReadingSource;
+  limits: Limits | undefined;
+  span: TimeRange;
+}
+
+/** Returns the index of the last breach that starts at or before `time`, or -1. */
+function findBreachIndex(timeline: Breach[], time: EpochSeconds): number {
+  let index = timeline.length - 1;
+  while (index >= 0 && timeline[index].occurredAt > time) index--;
+  return index;
+}
+
+/** Whether a downloaded sample may predate the live value at `liveTime`, despite its later timestamp. */
+function mayPredateLiveValue(sample: Sample, liveTime: EpochSeconds): boolean {
+  const delaySeconds = sample.time - liveTime;
+  return (
+    sample.source === "download" &&
+    delaySeconds >= 0 &&
+    delaySeconds <= CLOCK_TOLERANCE_SECONDS
+  );
+}
+
+/** Returns why `sample` ends the breach that covers it, or null when the breach continues. */
+function getEndReason(breach: Breach, sample: Sample): BreachEndReason | null {
+  const { bound, limit, live } = breach;
+  const { value, limits } = sample;
+  if (breach.endedAt === MAX_TIME && limits?.[bound] !== limit)
+    return "limitChange";
+  if (isBeyond(bound, value, limit)) return null;
+  if (live && mayPredateLiveValue(sample, live.firstAt)) return null;
+
+  const hasRecovered = roundToHundredths(Math.abs(value - limit)) >= HYSTERESIS;
+  const breachedBound = getBreachedBound(value, limits);
+  const crossesOtherLimit = breachedBound !== null && breachedBound !== bound;
+  return hasRecovered || crossesOtherLimit ? sample.source : null;
+}
+
+function endCoveringBreach(timeline: Breach[], sample: Sample): void {
+  const index = findBreachIndex(timeline, sample.time);
+  if (index < 0 || timeline[index].endedAt <= sample.time) return;
+  const endReason = getEndReason(timeline[index], sample);
+  if (endReason)
+    timeline.splice(
+      index,
+      1,
+      ...endBreach(timeline[index], sample.time, endReason),
+    );
+}
+
+function addSample(breach: Breach, { time, value, source }: Sample): Breach {
+  if (!isBeyond(breach.bound, value, breach.limit)) return breach;
+  return source === "live"
+    ? addLiveValue(breach, time, value)
+    : addDownloadedValue(breach, value);
+}
+
+function belongsToBreach(sample: Sample, breach: Breach): boolean {
+  if (sample.time < breach.endedAt) return true;
+  return (
+    breach.endReason === "live" &&
+    mayPredateLiveValue(sample, breach.endedAt) &&
+    isInRange(breach.occurredAt, sample.span) &&
+    isBeyond(breach.bound, sample.value, breach.limit)
+  );
+}
+
+/** Returns null for a sample inside its limits. */
+function createBreach(
+  sample: Sample,
+  nextBreach: Breach | undefined,
+): Breach | null {
+  const { time, value, limits, span } = sample;
+  const bound = getBreachedBound(value, limits);
+  const limit = bound && limits?.[bound];
+  if (!bound || typeof limit !== "number") return null;
+  return {
+    bound,
+    limit,
+    occurredAt: time,
+    value,
+    ...getProvisionalEnd(span.to, nextBreach),
+    downloadedPeak: null,
+    live: null,
+    acknowledgedAt: null,
+  };
+}
+
+function extendOrStartBreach(timeline: Breach[], sample: Sample): void {
+  const index = findBreachIndex(timeline, sample.time);
+  if (index >= 0 && belongsToBreach(sample, timeline[index])) {
+    timeline[index] = addSample(timeline[index], sample);
+    return;
+  }
+  const breach = createBreach(sample, timeline[index + 1]);
+  if (breach) timeline.splice(index + 1, 0, addSample(breach, sample));
+}
+
+/** Resolves each breach that reached the next one without recovering, as far as history is complete. */
+function mergeContiguousBreaches(
+  timeline: Breach[],
+  historyEnd: EpochSeconds,
+): void {
+  for (let index = timeline.length - 2; index >= 0; index--) {
+    const earlier = timeline[index];
+    const later = timeline[index + 1];
+    if (earlier.endReason !== null || later.occurredAt > historyEnd) continue;
+    const isSameBreach =
+      earlier.bound === later.bound &&
+      isBeyond(later.bound, earlier.value, later.limit);
+    if (isSameBreach) timeline.splice(index, 2, mergeBreaches(earlier, later));
+    else timeline[index] = { ...earlier, endReason: "download" };
+  }
+}
+
+/**
+ * Returns the timeline after `readings`. `breaches` must be in time order. A breach that
+ * did not change is returned as the same object, so the caller can skip writing it.
+ */
+export function evaluateReadings(
+  breaches: readonly Breach[],
+  readings: readonly AlertReading[],
+  { metric, source, segments }: RuleContext,
+): Breach[] {
+  const timeline = alignWithSegments(breaches, segments);
+  // A live value is newer than the open breach, even if a fast logger clock dated that breach later.
+  const openBreach = timeline.find(({ endedAt }) => endedAt === MAX_TIME);
+  const earliestTime =
+    source === "live" && openBreach ? openBreach.occurredAt : -Infinity;
+
+  for (const reading of readings) {
+    const value = reading[metric];
+    if (value === null || reading.quality === "errorCode") continue;
+    const time = Math.max(reading.recordedAt, earliestTime);
+    const { limits, span } = getSegmentAt(segments, time);
+    const sample = { time, value, source, limits: limits[metric], span };
+    endCoveringBreach(timeline, sample);
+    extendOrStartBreach(timeline, sample);
+  }
+
+  if (source === "download" && readings.length > 0) {
+    const { recordedAt, intervalSeconds = 0 } = readings[readings.length - 1];
+    mergeContiguousBreaches(
+      timeline,
+      recordedAt + intervalSeconds + CLOCK_TOLERANCE_SECONDS,
+    );
+  }
+  return timeline;
+}
