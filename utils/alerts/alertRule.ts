@@ -37,7 +37,7 @@ export const CLOCK_TOLERANCE_SECONDS = 120;
 /** Only downloaded readings have an interval. */
 export type AlertReading = TimedMeasurement & { intervalSeconds?: number };
 
-interface RuleContext {
+export interface RuleContext {
   metric: Metric;
   source: ReadingSource;
   segments: readonly SeriesSegment[];
