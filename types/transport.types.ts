@@ -116,7 +116,9 @@ export interface LoggerLink {
     onBatch: (batch: HistoryBatch) => Promise<void>,
     options: FetchOptions,
   ): Promise<void>;
+  /** Also fires for a drop that preceded the call. Never fires for close(). */
   onDrop(listener: () => void): Unsubscribe;
+  /** Rejects a running fetchAfter with linkDropped. */
   close(): Promise<void>;
 }
 

@@ -20,16 +20,16 @@ export class FrameStream {
   private error: Error | null = null;
 
   constructor(
-    { connection, clock }: Pick<DriverContext, "connection" | "clock">,
+    { connection, clock, onLinkEnd }: DriverContext,
     address: CharacteristicAddress,
   ) {
     this.clock = clock;
     this.subscriptions = [
-      connection.onDrop(() =>
+      onLinkEnd(() =>
         this.failQueues(
           new LoggerError(
             "linkDropped",
-            `Link dropped while monitoring ${address.characteristicUuid}`,
+            `Link ended while monitoring ${address.characteristicUuid}`,
           ),
         ),
       ),

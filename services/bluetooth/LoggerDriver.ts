@@ -40,6 +40,8 @@ export interface DriverContext {
     onAdvertisement: (advertisement: Advertisement) => void,
     onError: (error: Error) => void,
   ): Unsubscribe;
+  /** Fires once, when the link drops or the app closes it. */
+  onLinkEnd(listener: () => void): Unsubscribe;
   /** Closes the link and reports it as dropped, for a failure that no call awaits. */
   dropLink(): void;
   /** The model and the serial, provisional or final, that the caller asked for. */
