@@ -60,7 +60,7 @@ export class LinkService {
 
   /** Keeps the loggers connected, as far as `priority` allows, until the returned function is called. */
   holdLinks(loggerIds: readonly string[], priority: LinkPriority): Unsubscribe {
-    return this.pool.addRequests(
+    return this.pool.addHolds(
       loggerIds.map((loggerId) => ({ loggerId, priority })),
     );
   }

@@ -7,7 +7,8 @@ import type { Metric, TimedMeasurement } from "@/types/reading.types";
  */
 export type LinkPriority = "operation" | "single" | "combined" | "linger";
 
-export interface LinkRequest {
+/** A screen's or an operation's demand for a link to one logger. */
+export interface LinkHold {
   loggerId: string;
   priority: LinkPriority;
 }

@@ -1,4 +1,4 @@
-import type { LinkPriority, LinkRequest } from "@/types/link.types";
+import type { LinkPriority, LinkHold } from "@/types/link.types";
 
 /** A phone's limit cannot be queried, and some phones hang on a fourth connection. */
 export const MAX_LINK_COUNT = 3;
@@ -10,21 +10,19 @@ const PRIORITY_ORDER: LinkPriority[] = [
   "linger",
 ];
 
-/** Returns the loggers that get a link: by priority, then in the order of `requests`. */
-export function selectLoggerIds(requests: readonly LinkRequest[]): string[] {
+/** Returns the loggers that get a link: by priority, then in the order of `holds`. */
+export function selectLoggerIds(holds: readonly LinkHold[]): string[] {
   const orderedIds = PRIORITY_ORDER.flatMap((priority) =>
-    requests.filter((request) => request.priority === priority),
-  ).map((request) => request.loggerId);
+    holds.filter((hold) => hold.priority === priority),
+  ).map((hold) => hold.loggerId);
   return [...new Set(orderedIds)].slice(0, MAX_LINK_COUNT);
 }
 
-/** Moves the selected loggers' requests to the end, so that equal priorities are served round-robin. */
-export function rotateRequests(
-  requests: readonly LinkRequest[],
-): LinkRequest[] {
-  const selectedIds = selectLoggerIds(requests);
+/** Moves the selected loggers' holds to the end, so that equal priorities are served round-robin. */
+export function rotateHolds(holds: readonly LinkHold[]): LinkHold[] {
+  const selectedIds = selectLoggerIds(holds);
   return [
-    ...requests.filter((request) => !selectedIds.includes(request.loggerId)),
-    ...requests.filter((request) => selectedIds.includes(request.loggerId)),
+    ...holds.filter((hold) => !selectedIds.includes(hold.loggerId)),
+    ...holds.filter((hold) => selectedIds.includes(hold.loggerId)),
   ];
 }

@@ -4,11 +4,11 @@ import {
 } from "@/services/links/LoggerConnection";
 import type { RadioAccess } from "@/services/links/RadioAccess";
 import type { Unsubscribe } from "@/types/common.types";
-import type { LinkRequest } from "@/types/link.types";
+import type { LinkHold } from "@/types/link.types";
 import type { LoggerLink } from "@/types/transport.types";
 import {
   MAX_LINK_COUNT,
-  rotateRequests,
+  rotateHolds,
   selectLoggerIds,
 } from "@/utils/linkSelection";
 
@@ -21,9 +21,9 @@ export type LoggerSelection = readonly string[] | "all";
 
 type Dependencies = ConnectionDependencies & { radioAccess: RadioAccess };
 
-/** Opens and closes connections so that they match the current requests. */
+/** Opens and closes connections so that they match the current holds. */
 export class ConnectionPool {
-  private requests: LinkRequest[] = [];
+  private holds: LinkHold[] = [];
   private readonly suspensions = new Set<{ loggerIds: LoggerSelection }>();
   /** Includes connections that are still closing, which count towards the limit. */
   private readonly connections = new Map<string, LoggerConnection>();
@@ -41,16 +41,16 @@ export class ConnectionPool {
     return this.connections.get(loggerId)?.link ?? null;
   }
 
-  addRequests(requests: readonly LinkRequest[]): Unsubscribe {
-    this.requests.push(...requests);
+  addHolds(holds: readonly LinkHold[]): Unsubscribe {
+    this.holds.push(...holds);
     this.reconcileConnections();
     return () => {
-      for (const { loggerId } of requests) this.startLinger(loggerId);
-      this.removeRequests(requests);
+      for (const { loggerId } of holds) this.startLinger(loggerId);
+      this.removeHolds(holds);
     };
   }
 
-  /** Skips the backoff: a closed connection that is still requested is replaced at once. */
+  /** Skips the backoff: a closed connection that is still held is replaced at once. */
   restartConnection(loggerId: string): void {
     this.connections.get(loggerId)?.close();
   }
@@ -76,17 +76,15 @@ export class ConnectionPool {
   }
 
   private startLinger(loggerId: string): void {
-    const request: LinkRequest = { loggerId, priority: "linger" };
-    this.requests.unshift(request);
+    const hold: LinkHold = { loggerId, priority: "linger" };
+    this.holds.unshift(hold);
     this.dependencies.clock.startTimer(LINGER_MS, () =>
-      this.removeRequests([request]),
+      this.removeHolds([hold]),
     );
   }
 
-  private removeRequests(requests: readonly LinkRequest[]): void {
-    this.requests = this.requests.filter(
-      (request) => !requests.includes(request),
-    );
+  private removeHolds(holds: readonly LinkHold[]): void {
+    this.holds = this.holds.filter((hold) => !holds.includes(hold));
     this.reconcileConnections();
   }
 
@@ -96,7 +94,7 @@ export class ConnectionPool {
     );
   }
 
-  private isEligible({ loggerId, priority }: LinkRequest): boolean {
+  private isEligible({ loggerId, priority }: LinkHold): boolean {
     if (!this.dependencies.radioAccess.isForeground) return false;
     if (this.isSuspended(loggerId)) return false;
     // A linger keeps a connection but never opens one.
@@ -104,10 +102,8 @@ export class ConnectionPool {
   }
 
   private reconcileConnections(): void {
-    const requests = this.requests.filter((request) =>
-      this.isEligible(request),
-    );
-    const selectedIds = selectLoggerIds(requests);
+    const holds = this.holds.filter((hold) => this.isEligible(hold));
+    const selectedIds = selectLoggerIds(holds);
     for (const [loggerId, connection] of this.connections) {
       if (!selectedIds.includes(loggerId)) connection.close();
     }
@@ -116,7 +112,7 @@ export class ConnectionPool {
       if (hasCapacity && !this.connections.has(loggerId))
         this.openConnection(loggerId, null);
     }
-    if (requests.every(({ loggerId }) => selectedIds.includes(loggerId))) {
+    if (holds.every(({ loggerId }) => selectedIds.includes(loggerId))) {
       this.stopRotation();
     } else {
       this.startRotation();
@@ -143,7 +139,7 @@ export class ConnectionPool {
     const { clock } = this.dependencies;
     this.cancelRotation ??= clock.startTimer(ROTATION_INTERVAL_MS, () => {
       this.cancelRotation = null;
-      this.requests = rotateRequests(this.requests);
+      this.holds = rotateHolds(this.holds);
       this.reconcileConnections();
     });
   }

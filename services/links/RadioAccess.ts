@@ -17,7 +17,6 @@ export class RadioAccess {
   private radioState: RadioState = "on";
   private isObservingRadio = false;
   private permissionResult: Promise<boolean> | null = null;
-  private isPermissionPending = false;
   private readonly changeListeners = new Set<() => void>();
 
   /** Does not touch the transport, whose first use raises the iOS permission prompt. */
@@ -27,10 +26,10 @@ export class RadioAccess {
     );
   }
 
-  /** Requests permission unless a result is cached. Rejects with LoggerError when Bluetooth cannot be used. */
+  /** Rejects with LoggerError when Bluetooth cannot be used. Caches the permission, so that retries do not prompt. */
   async ensureAvailable(): Promise<void> {
     this.observeRadio();
-    this.permissionResult ??= this.requestPermission();
+    this.permissionResult ??= this.dependencies.transport.requestPermission();
     const isGranted = await this.permissionResult;
     const errorCode = isGranted
       ? ERROR_CODES[this.radioState]
@@ -43,27 +42,15 @@ export class RadioAccess {
     }
   }
 
-  /**
-   * Lets the next ensureAvailable() prompt again. Ignored during a prompt: Android reports
-   * its prompt as a move to the background, and prompting on each return would never end.
-   */
+  /** Lets the next ensureAvailable() prompt again. */
   invalidatePermission(): void {
-    if (!this.isPermissionPending) this.permissionResult = null;
+    this.permissionResult = null;
   }
 
   /** Fires when the radio's state or isForeground changes. */
   onChange(listener: () => void): Unsubscribe {
     this.changeListeners.add(listener);
     return () => this.changeListeners.delete(listener);
-  }
-
-  private async requestPermission(): Promise<boolean> {
-    this.isPermissionPending = true;
-    try {
-      return await this.dependencies.transport.requestPermission();
-    } finally {
-      this.isPermissionPending = false;
-    }
   }
 
   private observeRadio(): void {

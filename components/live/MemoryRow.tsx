@@ -1,0 +1,44 @@
+import Database from "lucide-react-native/icons/database";
+import type { ReactNode } from "react";
+
+import { RowCard } from "@/components/shared/RowCard";
+import { useNow } from "@/hooks/useNow";
+import type { Logger } from "@/types/logger.types";
+import {
+  estimateMemoryUsedPct,
+  formatMemoryDuration,
+  listLoggerWarnings,
+} from "@/utils/loggerMemory";
+
+interface MemoryRowProps {
+  logger: Logger;
+  onPress(): void;
+}
+
+/** Renders nothing when the logger's memory is unknown. */
+export function MemoryRow({ logger, onPress }: MemoryRowProps): ReactNode {
+  const now = useNow();
+  if (listLoggerWarnings(logger, now).includes("memoryFull")) {
+    return (
+      <RowCard
+        icon={Database}
+        tone="danger"
+        title="Memory full"
+        metadata="Download now: the oldest records are being overwritten"
+        onPress={onPress}
+      />
+    );
+  }
+  const usedPct = estimateMemoryUsedPct(logger, now);
+  const duration = formatMemoryDuration(logger, now);
+  if (usedPct === null && duration === null) return null;
+  return (
+    <RowCard
+      icon={Database}
+      tone="neutral"
+      title={usedPct === null ? "Memory" : `Memory ${usedPct} % used`}
+      metadata={duration === null ? undefined : `Lasts ${duration}`}
+      onPress={onPress}
+    />
+  );
+}
