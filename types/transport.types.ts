@@ -68,6 +68,8 @@ export interface HistoryRecord {
   time: EpochSeconds;
   /** Absent for a logger without a clock. */
   clockAnchors?: ClockAnchors;
+  /** For a logger without a clock: `time` may be more than CLOCK_TOLERANCE_SECONDS off. */
+  isTimeEstimated?: boolean;
   /** The record's own interval, else the records' regular spacing, at most 24 h. */
   intervalSeconds: number;
   measurements: ChannelMeasurement[];
@@ -89,7 +91,7 @@ export interface HistoryBatch {
   records: HistoryRecord[];
   /** The resume position after these records. */
   bookmark: string;
-  /** What was lost between the previous saved record and this batch. */
+  /** What was lost between the previous saved record and this batch. A count needs at least one record. */
   loss: HistoryLoss | null;
 }
 

@@ -28,7 +28,7 @@ export interface DriverBatch extends Omit<HistoryBatch, "records"> {
 
 export interface HistoryRequest
   extends Omit<HistoryCursor, "lastSeq">, FetchOptions {
-  /** Await it before the next call. It also accepts a batch after `signal` has aborted. */
+  /** Await it before the next call. After `signal` has aborted it still saves the batch, then rejects. */
   onBatch(batch: DriverBatch): Promise<void>;
 }
 

@@ -1,8 +1,6 @@
 import {
   decodeHistoryFrame,
-  decodeStatus,
   encodePageRequest,
-  type PageRequest,
   type RecordFrame,
 } from "@/services/bluetooth/drivers/openProfile/codec";
 import {
@@ -11,6 +9,7 @@ import {
   getResumeSeq,
 } from "@/services/bluetooth/drivers/openProfile/logPosition";
 import { CHARACTERISTICS } from "@/services/bluetooth/drivers/openProfile/profile";
+import { readStatus } from "@/services/bluetooth/drivers/openProfile/commands";
 import type { FrameQueue } from "@/services/bluetooth/FrameQueue";
 import {
   type DriverContext,
@@ -28,7 +27,7 @@ export class HistoryReader {
   private bookmark: string | null;
   private receivedCount = 0;
   private expectedCount = 0;
-  private requestId = 0;
+  private requestCount = 0;
 
   constructor(
     private readonly context: DriverContext,
@@ -56,72 +55,74 @@ export class HistoryReader {
 
   private async readPage(): Promise<void> {
     // Read for every page, since a full log overwrites records during the download.
-    const status = decodeStatus(
-      await this.context.connection.read(CHARACTERISTICS.status),
-    );
+    const status = await readStatus(this.context.connection);
     const resumeSeq = getResumeSeq(this.bookmark, status);
     const firstSeq = Math.max(resumeSeq, status.oldestSeq);
-    const lostCount = firstSeq - resumeSeq;
     const remainingCount = status.newestSeq - firstSeq + 1;
     this.expectedCount = this.receivedCount + remainingCount;
     this.reportProgress();
 
-    const findAnchors = createAnchorLookup(
-      this.request.clockReadings,
-      status.logId,
-    );
-    const page = {
-      requestId: ++this.requestId % 256,
-      firstSeq,
-      recordCount: Math.min(remainingCount, MAX_BATCH_RECORD_COUNT),
-    };
-    const records: DriverRecord[] = [];
+    const frames: RecordFrame[] = [];
     try {
-      await this.receiveRecords(page, (frame) => {
-        const { time, intervalSeconds, measurements } = frame;
-        records.push({
-          time,
-          intervalSeconds,
-          measurements,
-          clockAnchors: findAnchors(frame),
-        });
-        this.receivedCount++;
-        this.reportProgress();
-      });
+      if (remainingCount > 0)
+        await this.receiveFrames(firstSeq, remainingCount, frames);
     } finally {
-      // The records are consecutive, so they are also saved after a drop, a timeout or a cancel.
-      this.bookmark = formatBookmark(
-        status.logId,
-        firstSeq + records.length - 1,
-      );
-      await this.request.onBatch({
-        records,
-        bookmark: this.bookmark,
-        loss: lostCount > 0 ? { kind: "count", recordCount: lostCount } : null,
-      });
+      // The frames are consecutive, so they are also saved after a drop, a timeout or a cancel.
+      if (frames.length > 0 || remainingCount === 0)
+        await this.saveFrames(status.logId, resumeSeq, frames);
     }
   }
 
-  /** Accepts only the next record in sequence. What follows a lost frame is left to the next page. */
-  private async receiveRecords(
-    page: PageRequest,
-    onRecord: (frame: RecordFrame) => void,
+  /** Appends to `frames` only the next record in sequence. What follows a lost frame is left to the next page. */
+  private async receiveFrames(
+    firstSeq: number,
+    remainingCount: number,
+    frames: RecordFrame[],
   ): Promise<void> {
-    if (page.recordCount === 0) return;
     const { connection, model } = this.context;
+    const requestId = ++this.requestCount % 256;
+    const recordCount = Math.min(remainingCount, MAX_BATCH_RECORD_COUNT);
     await connection.write(
       CHARACTERISTICS.historyRequest,
-      encodePageRequest(page),
+      encodePageRequest({ requestId, firstSeq, recordCount }),
       "withResponse",
     );
-    let expectedSeq = page.firstSeq;
-    while (expectedSeq < page.firstSeq + page.recordCount) {
+    while (frames.length < recordCount) {
       const frame = decodeHistoryFrame(await this.queue.takeFrame(), model);
-      if (frame?.kind === "end" && frame.requestId === page.requestId) return;
-      if (frame?.kind === "record" && frame.seq === expectedSeq) {
-        onRecord(frame);
-        expectedSeq++;
+      if (frame?.kind === "end" && frame.requestId === requestId) return;
+      if (frame?.kind === "record" && frame.seq === firstSeq + frames.length) {
+        frames.push(frame);
+        this.receivedCount++;
+        this.reportProgress();
       }
     }
+  }
+
+  private async saveFrames(
+    logId: number,
+    resumeSeq: number,
+    frames: RecordFrame[],
+  ): Promise<void> {
+    const findAnchors = createAnchorLookup(this.request.clockReadings, logId);
+    const lostCount = frames.length > 0 ? frames[0].seq - resumeSeq : 0;
+    this.bookmark = formatBookmark(
+      logId,
+      resumeSeq + lostCount + frames.length - 1,
+    );
+    await this.request.onBatch({
+      records: frames.map((frame) => ({
+        time: frame.time,
+        clockAnchors: findAnchors(frame),
+        intervalSeconds: frame.intervalSeconds,
+        measurements: frame.measurements,
+      })),
+      bookmark: this.bookmark,
+      loss: lostCount > 0 ? { kind: "count", recordCount: lostCount } : null,
+    });
+  }
+
+  private reportProgress(): void {
+    const { receivedCount, expectedCount } = this;
+    this.request.onProgress({ receivedCount, expectedCount });
   }
 }
