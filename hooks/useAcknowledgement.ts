@@ -1,0 +1,27 @@
+import { useServices } from "@/contexts/ServicesContext";
+import { acknowledgeAlert, acknowledgeAllAlerts } from "@/database/alertEvents";
+import { type Command, useCommand } from "@/hooks/useCommand";
+import { getEpochSeconds } from "@/services/timers";
+
+export function useAcknowledgeAlert(alertId: number): Command<void> {
+  const { database, clock, device } = useServices();
+  return useCommand(async () => {
+    await database.write((db) =>
+      acknowledgeAlert(db, alertId, getEpochSeconds(clock)),
+    );
+    device.playHaptic("selection");
+  });
+}
+
+/** Covers every location when locationId is undefined. */
+export function useAcknowledgeAllAlerts(
+  locationId: string | undefined,
+): Command<void> {
+  const { database, clock, device } = useServices();
+  return useCommand(async () => {
+    await database.write((db) =>
+      acknowledgeAllAlerts(db, locationId, getEpochSeconds(clock)),
+    );
+    device.playHaptic("success");
+  });
+}

@@ -1,0 +1,33 @@
+import { BACKUPS_DIRECTORY, REPORTS_DIRECTORY } from "@/constants/directories";
+import { deleteAllRows, eraseDeletedRows } from "@/database/dataDeletion";
+import type { CoreDependencies } from "@/services/CoreDependencies";
+import type { DownloadService } from "@/services/DownloadService";
+import type { LinkService } from "@/services/LinkService";
+
+type Dependencies = Pick<
+  CoreDependencies,
+  "database" | "files" | "preferences" | "notifier"
+> & {
+  downloads: DownloadService;
+  links: LinkService;
+};
+
+export class DataDeletionService {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Stops all work that writes, then removes everything the app stores. Safe to repeat after a failure. */
+  async deleteAllData(): Promise<void> {
+    const { database, files, preferences, notifier, downloads, links } =
+      this.dependencies;
+    await downloads.cancelAll();
+    await links.runDisconnected("all", async () => {
+      await database.write(deleteAllRows);
+      await files.remove(REPORTS_DIRECTORY);
+      await files.remove(BACKUPS_DIRECTORY);
+      await files.clearCache();
+      await preferences.reset();
+      await notifier.dismissAll();
+      await database.read(eraseDeletedRows);
+    });
+  }
+}
