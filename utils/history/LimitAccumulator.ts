@@ -28,15 +28,17 @@ interface BreachPart {
   peak: TimedValue;
 }
 
-/** Keeps `earlierPeak` on a tie. */
+/** Returns the value further beyond `bound`, or the earlier of two equal values. */
 function selectPeak(
   bound: Bound,
-  earlierPeak: TimedValue,
-  laterPeak: TimedValue,
+  first: TimedValue,
+  second: TimedValue,
 ): TimedValue {
-  const difference = laterPeak.value - earlierPeak.value;
-  const isFurtherOut = bound === "max" ? difference > 0 : difference < 0;
-  return isFurtherOut ? laterPeak : earlierPeak;
+  if (first.value === second.value)
+    return second.time < first.time ? second : first;
+  const isSecondFurther =
+    bound === "max" ? second.value > first.value : second.value < first.value;
+  return isSecondFurther ? second : first;
 }
 
 /** Takes one segment's readings and rollups in time order, and sorts their time into the band or an excursion. */
@@ -158,7 +160,7 @@ function summarizeExcursions(
       .slice(0, LONGEST_EXCURSION_COUNT),
     peak: excursions
       .map((excursion) => excursion.peak)
-      .reduce((peak, laterPeak) => selectPeak(bound, peak, laterPeak)),
+      .reduce((first, second) => selectPeak(bound, first, second)),
   };
 }
 

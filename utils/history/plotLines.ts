@@ -85,15 +85,24 @@ export function plotReadings(
   );
 }
 
-function listExtremes(buckets: Rollup[], quantityIndex: number): TimedValue[] {
+function listExtremes(
+  buckets: Rollup[],
+  quantity: Quantity,
+  quantityIndex: number,
+): TimedValue[] {
   const points: TimedValue[] = [];
-  for (const bucket of buckets) {
-    const aggregate = bucket.aggregates[quantityIndex];
+  for (const { aggregates, runs } of buckets) {
+    const aggregate = aggregates[quantityIndex];
     if (!aggregate) continue;
     const min = { time: aggregate.minTime, value: aggregate.min };
     const max = { time: aggregate.maxTime, value: aggregate.max };
-    if (min.value === max.value) points.push(min);
-    else if (min.time <= max.time) points.push(min, max);
+    if (min.value === max.value) {
+      // Both extremes are the first reading, so a flat line would stop short without the last.
+      const lastRun = runs.findLast((run) => hasQuantity(run, quantity));
+      points.push(min);
+      if (lastRun && lastRun.lastTime > min.time)
+        points.push({ ...min, time: lastRun.lastTime });
+    } else if (min.time <= max.time) points.push(min, max);
     else points.push(max, min);
   }
   return points;
@@ -121,7 +130,10 @@ export function plotBuckets(
       const gaps = listGapsBetween(
         runs.filter((run) => hasQuantity(run, quantity)),
       );
-      return [quantity, splitAtGaps(listExtremes(buckets, index), gaps)];
+      return [
+        quantity,
+        splitAtGaps(listExtremes(buckets, quantity, index), gaps),
+      ];
     }),
   );
 }
