@@ -16,6 +16,7 @@ import type { EpochSeconds } from "@/types/common.types";
 import type { SubfloorMaterial } from "@/types/location.types";
 import type { Quantity } from "@/types/reading.types";
 import { getBreachedBound } from "@/utils/limits";
+import { hasWoodMoisture } from "@/utils/subfloor";
 import { formatAge, formatTime } from "@/utils/timeFormat";
 import { formatValue } from "@/utils/valueFormat";
 import { getQuantityValue } from "@/utils/woodMoisture";
@@ -45,10 +46,9 @@ export function LiveChannelCard({
   const now = useNow();
   const measurement = value ?? { tempC: null, rh: null };
   const color = isCurrent ? "ink" : "outline";
-  const estimates: Quantity[] =
-    channel === "subfloor" && subfloorMaterial === "concrete"
-      ? ["dewPointC"]
-      : ["woodMoisture", "dewPointC"];
+  const estimates: Quantity[] = hasWoodMoisture(channel, subfloorMaterial)
+    ? ["woodMoisture", "dewPointC"]
+    : ["dewPointC"];
 
   return (
     <Card testID={`live-${channel}`} className="gap-2.5 p-3.5">

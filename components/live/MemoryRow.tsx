@@ -1,6 +1,7 @@
 import Database from "lucide-react-native/icons/database";
 import type { ReactNode } from "react";
 
+import { WARNING_APPEARANCES } from "@/components/loggers/loggerWarnings";
 import { RowCard } from "@/components/shared/RowCard";
 import { useNow } from "@/hooks/useNow";
 import type { Logger } from "@/types/logger.types";
@@ -18,13 +19,15 @@ interface MemoryRowProps {
 /** Renders nothing when the logger's memory is unknown. */
 export function MemoryRow({ logger, onPress }: MemoryRowProps): ReactNode {
   const now = useNow();
-  if (listLoggerWarnings(logger, now).includes("memoryFull")) {
+  const [warning] = listLoggerWarnings(logger, now);
+  if (warning && warning !== "batteryLow") {
+    const { icon, tone, label, advice } = WARNING_APPEARANCES[warning];
     return (
       <RowCard
-        icon={Database}
-        tone="danger"
-        title="Memory full"
-        metadata="Download now: the oldest records are being overwritten"
+        icon={icon}
+        tone={tone}
+        title={label}
+        metadata={advice}
         onPress={onPress}
       />
     );

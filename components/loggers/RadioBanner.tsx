@@ -1,9 +1,7 @@
-import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/shared/Banner";
+import { FailureBanner } from "@/components/loggers/FailureBanner";
 import { useRadioFailure } from "@/hooks/useConnectionState";
-import { useOpenSystemSettings } from "@/hooks/useOpenSystemSettings";
 
 /** Says what the user must change before the loggers can connect; otherwise renders nothing. */
 export function RadioBanner({
@@ -12,18 +10,5 @@ export function RadioBanner({
   loggerIds: readonly string[];
 }): ReactNode {
   const failure = useRadioFailure(loggerIds);
-  const openSystemSettings = useOpenSystemSettings();
-  if (!failure) return null;
-  return (
-    <Banner
-      tone="caution"
-      icon={BluetoothOff}
-      message={failure.userMessage}
-      action={
-        failure.code === "permissionDenied"
-          ? { label: "Open settings", onPress: openSystemSettings }
-          : undefined
-      }
-    />
-  );
+  return failure && <FailureBanner error={failure} />;
 }

@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+
+import { DownloadResultDetails } from "@/components/download/DownloadResultDetails";
+import { LOGGER_ICONS } from "@/components/loggers/loggerIcons";
+import { AppText } from "@/components/shared/AppText";
+import { BusyText } from "@/components/shared/BusyText";
+import { ProgressBar } from "@/components/shared/ProgressBar";
+import { RowCard } from "@/components/shared/RowCard";
+import { StatusPill } from "@/components/shared/StatusPill";
+import type { Tone } from "@/components/shared/tones";
+import { useDownloadState } from "@/hooks/useDownloads";
+import type { DownloadState } from "@/types/download.types";
+import type { Logger } from "@/types/logger.types";
+import type { HistoryProgress } from "@/types/transport.types";
+import { formatProgress } from "@/utils/downloadText";
+import { getLoggerName } from "@/utils/loggerName";
+
+const PILLS: Partial<
+  Record<DownloadState["status"], { label: string; tone: Tone }>
+> = {
+  queued: { label: "Waiting", tone: "neutral" },
+  completed: { label: "Done", tone: "good" },
+  cancelled: { label: "Cancelled", tone: "neutral" },
+  failed: { label: "Failed", tone: "danger" },
+};
+
+function DownloadProgress({
+  progress,
+}: {
+  progress: HistoryProgress;
+}): ReactNode {
+  const { receivedCount, expectedCount } = progress;
+  if (!expectedCount) return <BusyText message={formatProgress(progress)} />;
+  return (
+    <>
+      <ProgressBar
+        label="Download progress"
+        fraction={receivedCount / expectedCount}
+      />
+      <AppText color="muted" isNumeric>
+        {formatProgress(progress)}
+      </AppText>
+    </>
+  );
+}
+
+interface DownloadCardProps {
+  logger: Logger;
+  onRetry(): void;
+}
+
+export function DownloadCard({
+  logger,
+  onRetry,
+}: DownloadCardProps): ReactNode {
+  const state = useDownloadState(logger.id);
+  const pill = PILLS[state.status];
+  return (
+    <RowCard
+      testID={`download-${logger.serial}`}
+      icon={LOGGER_ICONS[logger.model]}
+      tone={pill?.tone}
+      title={getLoggerName(logger)}
+      metadata={logger.serial}
+      trailing={pill && <StatusPill {...pill} />}
+    >
+      {state.status === "connecting" && <BusyText message="Connecting…" />}
+      {state.status === "downloading" && (
+        <DownloadProgress progress={state.progress} />
+      )}
+      {"summary" in state && (
+        <DownloadResultDetails result={state} onRetry={onRetry} />
+      )}
+    </RowCard>
+  );
+}

@@ -1,0 +1,78 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useCallback, useLayoutEffect } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { useServices } from "@/contexts/ServicesContext";
+import { getLogger } from "@/database/loggers";
+import { useStoredQuery } from "@/hooks/useStoredQuery";
+import type { DownloadState } from "@/types/download.types";
+import type { Logger } from "@/types/logger.types";
+
+const QUEUED_STATE: DownloadState = { status: "queued" };
+
+interface Downloads {
+  isRunning: boolean;
+  completedCount: number;
+  cancel(): void;
+  retry(loggerId: string): void;
+}
+
+/** Starts the downloads on mount and cancels them on unmount. `loggerIds` must keep its identity. */
+export function useDownloads(loggerIds: readonly string[]): Downloads {
+  const { downloads, device } = useServices();
+  const statuses = useStore(
+    downloads.store,
+    useShallow((states) =>
+      loggerIds.map((id) => (states[id] ?? QUEUED_STATE).status),
+    ),
+  );
+
+  const startDownloads = useCallback(
+    async (ids: readonly string[]) => {
+      const results = await downloads.downloadAll(ids);
+      if (results.some(({ status }) => status === "cancelled")) return;
+      device.playHaptic(
+        results.some(({ status }) => status === "failed") ? "error" : "success",
+      );
+    },
+    [downloads, device],
+  );
+  const cancel = useCallback(() => {
+    for (const loggerId of loggerIds) void downloads.cancel(loggerId);
+  }, [downloads, loggerIds]);
+
+  // A layout effect, so that the previous download's result is never painted.
+  useLayoutEffect(() => {
+    void startDownloads(loggerIds);
+    return cancel;
+  }, [startDownloads, cancel, loggerIds]);
+
+  return {
+    isRunning: statuses.some(
+      (status) =>
+        status === "queued" ||
+        status === "connecting" ||
+        status === "downloading",
+    ),
+    completedCount: statuses.filter((status) => status === "completed").length,
+    cancel,
+    retry: (loggerId) => void startDownloads([loggerId]),
+  };
+}
+
+export function useDownloadState(loggerId: string): DownloadState {
+  const { downloads } = useServices();
+  return useStore(
+    downloads.store,
+    (states) => states[loggerId] ?? QUEUED_STATE,
+  );
+}
+
+export function useDownloadLoggers(
+  loggerIds: readonly string[],
+): UseQueryResult<Logger[]> {
+  return useStoredQuery(["downloadLoggers", loggerIds], (db) =>
+    Promise.all(loggerIds.map((loggerId) => getLogger(db, loggerId))),
+  );
+}
