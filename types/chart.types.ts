@@ -1,5 +1,5 @@
-import type { PlotLine } from "@/types/history.types";
-import type { Channel, SeriesSegment } from "@/types/reading.types";
+import type { PlotLine, QuantityStatistics } from "@/types/history.types";
+import type { Channel, Quantity, SeriesSegment } from "@/types/reading.types";
 
 /** One sensor on one channel: a line in a chart and a row in its legend. */
 export interface ChartLine {
@@ -18,6 +18,17 @@ export interface ChartLine {
 export interface PlottedLine extends ChartLine {
   /** Values in °C or %. Each run is unbroken; a gap starts a new run. */
   runs: PlotLine[];
+}
+
+export interface SummarizedLine extends PlottedLine {
+  /** Computed from all readings, not from the plotted points. */
+  statistics: QuantityStatistics;
+}
+
+export interface QuantityChart {
+  quantity: Quantity;
+  /** Only the lines that have a value of the quantity. */
+  lines: SummarizedLine[];
 }
 
 /** A rectangle in SVG coordinates. */

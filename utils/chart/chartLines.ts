@@ -5,12 +5,16 @@ import type { SeriesSegment } from "@/types/reading.types";
 import { intersectRanges } from "@/utils/timeRange";
 import { joinMetadata } from "@/utils/valueFormat";
 
+export function getLineId({ seriesId, channel }: SeriesSegment): string {
+  return `${seriesId}-${channel}`;
+}
+
 function groupByLineId(
   segments: SeriesSegment[],
 ): Map<string, SeriesSegment[]> {
   const groups = new Map<string, SeriesSegment[]>();
   for (const segment of segments) {
-    const id = `${segment.seriesId}-${segment.channel}`;
+    const id = getLineId(segment);
     groups.set(id, [...(groups.get(id) ?? []), segment]);
   }
   return groups;
