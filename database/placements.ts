@@ -3,7 +3,7 @@ import { and, eq, getTableColumns } from "drizzle-orm";
 import { MAX_TIME, MIN_TIME } from "@/constants/time";
 import type { DatabaseHandle } from "@/database/connection";
 import { getLogger, listSeries, updateLogger } from "@/database/loggers";
-import { locations, placements } from "@/database/schema";
+import { locations, loggers, placements } from "@/database/schema";
 import { getCurrentLimits } from "@/database/seriesSegments";
 import type { EpochSeconds } from "@/types/common.types";
 import type {
@@ -34,6 +34,24 @@ export async function listLoggerPlacements(
     .orderBy(placements.from);
 }
 
+export interface PlacedLogger {
+  placement: Placement;
+  logger: Logger;
+}
+
+/** Open and closed placements, in the order in which they were created. */
+export async function listLocationPlacements(
+  db: DatabaseHandle,
+  locationId: string,
+): Promise<PlacedLogger[]> {
+  return db.orm
+    .select({ placement: placements, logger: loggers })
+    .from(placements)
+    .innerJoin(loggers, eq(loggers.id, placements.loggerId))
+    .where(eq(placements.locationId, locationId))
+    .orderBy(placements.id);
+}
+
 async function createSnapshot(
   db: DatabaseHandle,
   logger: Logger,
@@ -49,6 +67,13 @@ async function createSnapshot(
   return { nickname: logger.nickname, limits };
 }
 
+export async function deletePlacement(
+  db: DatabaseHandle,
+  placementId: number,
+): Promise<void> {
+  await db.orm.delete(placements).where(eq(placements.id, placementId));
+}
+
 /** Deletes the placement instead when closing it at `time` would leave it empty. */
 async function closePlacement(
   db: DatabaseHandle,
@@ -56,13 +81,12 @@ async function closePlacement(
   logger: Logger,
   time: EpochSeconds,
 ): Promise<void> {
-  const condition = eq(placements.id, placement.id);
-  if (time === placement.from) {
-    await db.orm.delete(placements).where(condition);
-    return;
-  }
+  if (time === placement.from) return deletePlacement(db, placement.id);
   const snapshot = await createSnapshot(db, logger);
-  await db.orm.update(placements).set({ to: time, snapshot }).where(condition);
+  await db.orm
+    .update(placements)
+    .set({ to: time, snapshot })
+    .where(eq(placements.id, placement.id));
 }
 
 /**

@@ -1,12 +1,14 @@
 // Resolves a location or a logger to the segments that every history query takes.
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray } from "drizzle-orm";
 
 import { CHANNELS } from "@/constants/channels";
 import { MAX_TIME, MIN_TIME } from "@/constants/time";
 import type { DatabaseHandle } from "@/database/connection";
+import type { Series } from "@/database/loggers";
 import { loggers, placements, series, thresholds } from "@/database/schema";
 import type { TimeRange } from "@/types/common.types";
 import type { Placement } from "@/types/location.types";
+import type { Logger } from "@/types/logger.types";
 import type {
   ReadingScope,
   SeriesLimits,
@@ -18,6 +20,8 @@ import { getLoggerName } from "@/utils/loggerName";
 interface LoggerPeriod extends Omit<Placement, "id" | "locationId"> {
   locationId: string | null;
 }
+
+type NamedSeries = Series & Pick<Logger, "nickname" | "model" | "serial">;
 
 function createUnplacedPeriod(loggerId: string, span: TimeRange): LoggerPeriod {
   return {
@@ -97,60 +101,57 @@ function compareSegments(first: SeriesSegment, second: SeriesSegment): number {
   );
 }
 
-/** Ordered by channel, series and time. Segments of one series never overlap. */
-export async function listSeriesSegments(
+function createSegment(
+  period: LoggerPeriod,
+  row: NamedSeries,
+  currentLimits: SeriesLimits | undefined,
+): SeriesSegment {
+  const { loggerId, locationId, from, to, channelLabel, snapshot } = period;
+  const nickname = snapshot ? snapshot.nickname : row.nickname;
+  const limits = snapshot ? snapshot.limits[row.channel] : currentLimits;
+  return {
+    seriesId: row.id,
+    loggerId,
+    loggerName: getLoggerName({ ...row, nickname }),
+    channel: channelLabel ?? row.channel,
+    locationId,
+    span: { from, to },
+    limits: limits ?? {},
+  };
+}
+
+/** Returns one segment for each series of each period, in the order of listSeriesSegments. */
+export async function resolveSegments(
   db: DatabaseHandle,
-  scope: ReadingScope,
+  periods: LoggerPeriod[],
 ): Promise<SeriesSegment[]> {
-  const periods = await listPeriods(db, scope);
+  const loggerIds = periods.map((period) => period.loggerId);
   const seriesRows = await db.orm
     .select({
-      id: series.id,
-      loggerId: series.loggerId,
-      channel: series.channel,
+      ...getTableColumns(series),
       nickname: loggers.nickname,
       model: loggers.model,
       serial: loggers.serial,
     })
     .from(series)
     .innerJoin(loggers, eq(loggers.id, series.loggerId))
-    .where(
-      inArray(
-        series.loggerId,
-        periods.map((period) => period.loggerId),
-      ),
-    );
-  const currentLimits = await getCurrentLimits(
-    db,
-    seriesRows.map((row) => row.id),
-  );
+    .where(inArray(series.loggerId, loggerIds));
+  const seriesIds = seriesRows.map((row) => row.id);
+  const limitsBySeriesId = await getCurrentLimits(db, seriesIds);
 
-  const segments: SeriesSegment[] = [];
-  for (const {
-    loggerId,
-    locationId,
-    from,
-    to,
-    channelLabel,
-    snapshot,
-  } of periods) {
-    for (const row of seriesRows.filter(
-      (candidate) => candidate.loggerId === loggerId,
-    )) {
-      const nickname = snapshot ? snapshot.nickname : row.nickname;
-      const limits = snapshot
-        ? snapshot.limits[row.channel]
-        : currentLimits.get(row.id);
-      segments.push({
-        seriesId: row.id,
-        loggerId,
-        loggerName: getLoggerName({ ...row, nickname }),
-        channel: channelLabel ?? row.channel,
-        locationId,
-        span: { from, to },
-        limits: limits ?? {},
-      });
-    }
-  }
-  return segments.sort(compareSegments);
+  return periods
+    .flatMap((period) =>
+      seriesRows
+        .filter((row) => row.loggerId === period.loggerId)
+        .map((row) => createSegment(period, row, limitsBySeriesId.get(row.id))),
+    )
+    .sort(compareSegments);
+}
+
+/** Ordered by channel, series and time. Segments of one series never overlap. */
+export async function listSeriesSegments(
+  db: DatabaseHandle,
+  scope: ReadingScope,
+): Promise<SeriesSegment[]> {
+  return resolveSegments(db, await listPeriods(db, scope));
 }

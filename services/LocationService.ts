@@ -1,10 +1,27 @@
-import { insertLocation, updateLocation } from "@/database/locations";
+import { realignAlerts } from "@/database/alertRealignment";
+import type { DatabaseHandle } from "@/database/connection";
+import { deleteLocationHistory } from "@/database/locationDeletion";
+import {
+  deleteLocation,
+  insertLocation,
+  updateLocation,
+} from "@/database/locations";
+import { listLocationPlacements } from "@/database/placements";
 import type { CoreDependencies } from "@/services/CoreDependencies";
+import type { DownloadService } from "@/services/DownloadService";
+import type { LinkService } from "@/services/LinkService";
+import { runWithLoggersStopped } from "@/services/runWithLoggersStopped";
 import { getEpochSeconds } from "@/services/timers";
 import type { Location, LocationFields } from "@/types/location.types";
 import { parseTextField } from "@/utils/textFields";
 
-type Dependencies = Pick<CoreDependencies, "database" | "clock" | "device">;
+type Dependencies = Pick<CoreDependencies, "database" | "clock" | "device"> & {
+  downloads: DownloadService;
+  links: LinkService;
+};
+
+/** What deleting a location does with its loggers and their readings. */
+export type LoggerDisposal = "unassign" | "delete";
 
 type LocationInput = Pick<LocationFields, "name"> & Partial<LocationFields>;
 
@@ -15,6 +32,25 @@ function parseLocationInput(input: LocationInput): LocationFields {
     flooringType: input.flooringType ?? null,
     subfloorMaterial: input.subfloorMaterial ?? null,
   };
+}
+
+async function listLinkedLoggerIds(
+  db: DatabaseHandle,
+  locationId: string,
+): Promise<string[]> {
+  const rows = await listLocationPlacements(db, locationId);
+  return [...new Set(rows.map(({ logger }) => logger.id))];
+}
+
+async function deleteLocationRows(
+  db: DatabaseHandle,
+  locationId: string,
+  disposal: LoggerDisposal,
+): Promise<void> {
+  if (disposal === "delete") await deleteLocationHistory(db, locationId);
+  const remainingLoggerIds = await listLinkedLoggerIds(db, locationId);
+  await deleteLocation(db, locationId);
+  for (const loggerId of remainingLoggerIds) await realignAlerts(db, loggerId);
 }
 
 export class LocationService {
@@ -43,5 +79,18 @@ export class LocationService {
       updatedAt: getEpochSeconds(clock),
     };
     await database.write((db) => updateLocation(db, locationId, changes));
+  }
+
+  async deleteLocation(
+    locationId: string,
+    disposal: LoggerDisposal,
+  ): Promise<void> {
+    const { database } = this.dependencies;
+    const loggerIds = await database.read((db) =>
+      listLinkedLoggerIds(db, locationId),
+    );
+    await runWithLoggersStopped(this.dependencies, loggerIds, () =>
+      database.write((db) => deleteLocationRows(db, locationId, disposal)),
+    );
   }
 }

@@ -1,5 +1,11 @@
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
-import type { Channel, SeriesLimits } from "@/types/reading.types";
+import type { Logger } from "@/types/logger.types";
+import type {
+  Channel,
+  SeriesLimits,
+  SeriesSegment,
+  TimedMeasurement,
+} from "@/types/reading.types";
 
 export type FlooringType = "strip" | "plank";
 export type SubfloorMaterial = "wood" | "concrete";
@@ -49,4 +55,18 @@ export interface LoggerMove {
   channelLabel: Channel | null;
   /** Defaults to the oldest record for a logger that was never placed, else to the current time. */
   time?: EpochSeconds;
+}
+
+/** One series of a logger that is at a location now, with its newest reading there. */
+export interface Sensor {
+  segment: SeriesSegment;
+  reading: TimedMeasurement | null;
+}
+
+export interface LocationSummary {
+  location: Location;
+  /** The loggers that are there now. */
+  loggers: Logger[];
+  sensors: Sensor[];
+  unacknowledgedCount: number;
 }

@@ -50,6 +50,23 @@ export function estimatePendingCount(
   );
 }
 
+/** The fields to store when the interval changes, so that later estimates do not apply it to earlier records. */
+export function createIntervalUpdate(
+  logger: Logger,
+  intervalMinutes: number,
+  now: EpochSeconds,
+): Partial<Logger> {
+  const isLogErased = logger.intervalChangeErasesLog;
+  const pendingCount = isLogErased ? 0 : estimatePendingCount(logger, now);
+  return {
+    intervalMinutes,
+    recordCount: isLogErased ? 0 : estimateHeldCount(logger, now),
+    capabilitiesReadAt: now,
+    backlogAtIntervalChange:
+      pendingCount === null ? null : { time: now, recordCount: pendingCount },
+  };
+}
+
 /** Includes downloaded records, which stay on the logger. Null when unknown. */
 export function estimateMemoryUsedPct(
   logger: Logger,

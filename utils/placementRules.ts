@@ -1,9 +1,9 @@
 // A logger's placements never overlap, and none starts or ends in the future.
-import { MAX_TIME, MIN_TIME } from "@/constants/time";
+import { MAX_TIME, MIN_TIME, MINUTE_SECONDS } from "@/constants/time";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import type { NamedPlacement } from "@/types/location.types";
 import { formatDateTime } from "@/utils/timeFormat";
-import { intersectRanges } from "@/utils/timeRange";
+import { intersectRanges, isInRange } from "@/utils/timeRange";
 
 const FUTURE_TIME_MESSAGE = "Choose a time that is not in the future.";
 
@@ -62,4 +62,25 @@ export function validatePlacementSpan(
     intersectRanges(other, span),
   );
   return overlapped ? describeOverlap(overlapped, now) : null;
+}
+
+/** Times are typed to the minute but stored to the second, so a typed time means the boundary within its minute. */
+export function snapToBoundary(
+  typedTime: EpochSeconds,
+  placements: TimeRange[],
+): EpochSeconds {
+  const typedMinute = { from: typedTime, to: typedTime + MINUTE_SECONDS };
+  const boundaries = placements.flatMap(({ from, to }) => [from, to]);
+  return boundaries.find((time) => isInRange(time, typedMinute)) ?? typedTime;
+}
+
+/** Names each location that loses history when the placements' logger is forgotten. */
+export function describeHistoryLoss(placements: NamedPlacement[]): string {
+  const namesById = new Map(
+    placements.map(({ locationId, locationName }) => [
+      locationId,
+      locationName,
+    ]),
+  );
+  return `Its history at ${[...namesById.values()].join(" and at ")} goes too.`;
 }

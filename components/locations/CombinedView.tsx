@@ -1,0 +1,81 @@
+import { Fragment, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { PanelLogger } from "@/components/locations/PanelLogger";
+import { AppText } from "@/components/shared/AppText";
+import { Card } from "@/components/shared/Card";
+import type { Sensor, SubfloorMaterial } from "@/types/location.types";
+
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+
+interface CombinedViewProps {
+  sensors: Sensor[];
+  subfloorMaterial: SubfloorMaterial | null;
+}
+
+interface PanelProps extends CombinedViewProps {
+  title: "Ambient" | "In-floor";
+}
+
+function Panel({ title, sensors, subfloorMaterial }: PanelProps): ReactNode {
+  const loggerIds = [
+    ...new Set(sensors.map(({ segment }) => segment.loggerId)),
+  ];
+  return (
+    <Card testID={`${title.toLowerCase()}-panel`} className="grow gap-2 p-3">
+      <AppText role="heading" variant="label" color="muted">
+        {title}
+      </AppText>
+      {loggerIds.length === 0 && (
+        <AppText variant="caption" color="muted">
+          No {title.toLowerCase()} logger here yet. Add one to compare the room
+          with the floor.
+        </AppText>
+      )}
+      {loggerIds.map((loggerId, index) => (
+        <Fragment key={loggerId}>
+          {index > 0 && <View className="h-px bg-divider" />}
+          <PanelLogger
+            storedSensors={sensors.filter(
+              ({ segment }) => segment.loggerId === loggerId,
+            )}
+            subfloorMaterial={subfloorMaterial}
+            showsName={loggerIds.length > 1}
+          />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+/** The ambient and in-floor panels: side by side, or stacked at large text sizes. */
+export function CombinedView({
+  sensors,
+  subfloorMaterial,
+}: CombinedViewProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const isSideBySide = fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const columnClass = isSideBySide ? "flex-1" : "";
+  return (
+    <View className={isSideBySide ? "flex-row gap-2.5" : "gap-3"}>
+      <View className={columnClass}>
+        <Panel
+          title="Ambient"
+          sensors={sensors.filter(
+            ({ segment }) => segment.channel === "ambient",
+          )}
+          subfloorMaterial={subfloorMaterial}
+        />
+      </View>
+      <View className={columnClass}>
+        <Panel
+          title="In-floor"
+          sensors={sensors.filter(
+            ({ segment }) => segment.channel !== "ambient",
+          )}
+          subfloorMaterial={subfloorMaterial}
+        />
+      </View>
+    </View>
+  );
+}
