@@ -17,7 +17,7 @@ export interface ChartOptions {
   width: number;
   height: number;
   fontSize: number;
-  /** The last marker is on a line's last point. Greyscale print needs several. */
+  /** Markers identify a line without colour. Greyscale print needs several. */
   markersPerLine: number;
 }
 

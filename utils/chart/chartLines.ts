@@ -5,16 +5,12 @@ import type { SeriesSegment } from "@/types/reading.types";
 import { intersectRanges } from "@/utils/timeRange";
 import { joinMetadata } from "@/utils/valueFormat";
 
-export function getLineId({ seriesId, channel }: SeriesSegment): string {
-  return `${seriesId}-${channel}`;
-}
-
 function groupByLineId(
   segments: SeriesSegment[],
 ): Map<string, SeriesSegment[]> {
   const groups = new Map<string, SeriesSegment[]>();
   for (const segment of segments) {
-    const id = getLineId(segment);
+    const id = `${segment.seriesId}-${segment.channel}`;
     groups.set(id, [...(groups.get(id) ?? []), segment]);
   }
   return groups;

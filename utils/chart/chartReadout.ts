@@ -1,13 +1,14 @@
+import type { ChartLine } from "@/types/chart.types";
 import type { EpochSeconds } from "@/types/common.types";
 import type { SegmentReading } from "@/types/history.types";
-import { getLineId } from "@/utils/chart/chartLines";
+import { isInRange } from "@/utils/timeRange";
 
-/** The stored readings of every line at one moment. */
+/** The stored readings of every series at one moment. */
 export interface Readout {
   /** The time of the reading nearest the cursor. */
   time: EpochSeconds;
-  /** A line with no reading within its own interval of `time` has no entry. */
-  readingsByLineId: Partial<Record<string, SegmentReading>>;
+  /** The readings within their own recording interval of `time`, nearest the cursor first. */
+  readings: SegmentReading[];
 }
 
 /** `nearestReadings` holds each segment's reading nearest cursorTime. Null when there is none. */
@@ -23,12 +24,25 @@ export function createReadout(
         Math.abs(second.recordedAt - cursorTime),
     );
   if (readings.length === 0) return null;
-
   const time = readings[0].recordedAt;
-  const readingsByLineId: Readout["readingsByLineId"] = {};
-  for (const reading of readings) {
-    if (Math.abs(reading.recordedAt - time) <= reading.intervalSeconds)
-      readingsByLineId[getLineId(reading.segment)] ??= reading;
-  }
-  return { time, readingsByLineId };
+  return {
+    time,
+    readings: readings.filter(
+      ({ recordedAt, intervalSeconds }) =>
+        Math.abs(recordedAt - time) <= intervalSeconds,
+    ),
+  };
+}
+
+export function findLineReading(
+  readout: Readout,
+  line: ChartLine,
+): SegmentReading | null {
+  const reading = readout.readings.find(({ segment, recordedAt }) =>
+    line.segments.some(
+      ({ seriesId, span }) =>
+        seriesId === segment.seriesId && isInRange(recordedAt, span),
+    ),
+  );
+  return reading ?? null;
 }

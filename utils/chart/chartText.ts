@@ -2,6 +2,7 @@ import type { QuantityChart, SummarizedLine } from "@/types/chart.types";
 import type { TimedValue } from "@/types/history.types";
 import type { TempUnit } from "@/types/preferences.types";
 import type { Quantity } from "@/types/reading.types";
+import type { ChartLabel } from "@/utils/chart/chartShapes";
 import { formatDateTime } from "@/utils/timeFormat";
 import { formatValue, getUnitSymbol } from "@/utils/valueFormat";
 
@@ -33,12 +34,14 @@ function describeLine(
 /** The chart as text, for screen readers. */
 export function describeChart(
   { quantity, lines }: QuantityChart,
-  thresholdTexts: string[],
+  labels: ChartLabel[],
   tempUnit: TempUnit,
 ): string {
   return [
     `${CHART_TITLES[quantity]} graph.`,
     ...lines.map((line) => describeLine(line, quantity, tempUnit)),
-    ...thresholdTexts.map((text) => `Threshold: ${text}.`),
+    ...labels
+      .filter(({ kind }) => kind === "threshold-label")
+      .map(({ text }) => `Threshold: ${text}.`),
   ].join(" ");
 }

@@ -1,7 +1,7 @@
 import { CHANNEL_LABELS } from "@/constants/channels";
 import type { ChartLine } from "@/types/chart.types";
 import type { TimeRange } from "@/types/common.types";
-import type { Limits } from "@/types/reading.types";
+import type { Limits, Quantity, SeriesSegment } from "@/types/reading.types";
 import type { ChartOptions } from "@/utils/chart/chartLayout";
 import { intersectRanges } from "@/utils/timeRange";
 import { formatLimit, joinMetadata } from "@/utils/valueFormat";
@@ -25,16 +25,25 @@ interface SegmentLimit {
 
 const BOUND_LABELS = { max: "Max", min: "Min" } as const;
 
+/** A derived quantity has no limits. */
+export function getQuantityLimits(
+  { limits }: SeriesSegment,
+  quantity: Quantity,
+): Limits | undefined {
+  return quantity === "rh" || quantity === "tempC"
+    ? limits[quantity]
+    : undefined;
+}
+
 function listSegmentLimits({
   lines,
   quantity,
   range,
 }: ChartOptions): SegmentLimit[] {
-  if (quantity !== "rh" && quantity !== "tempC") return [];
   return lines.flatMap((line) =>
     line.segments.flatMap((segment) =>
       (["max", "min"] as const).flatMap((bound) => {
-        const value = segment.limits[quantity]?.[bound] ?? null;
+        const value = getQuantityLimits(segment, quantity)?.[bound] ?? null;
         const span = intersectRanges(segment.span, range);
         return value !== null && span ? [{ bound, value, span, line }] : [];
       }),

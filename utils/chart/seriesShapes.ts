@@ -46,19 +46,17 @@ function collapseTinyRun(run: Coordinates[]): Coordinates[] {
   return isTiny ? [run[0]] : run;
 }
 
-/** Evenly spaced points ending at the last one. `phase`, in [0, 1), staggers the markers of different lines. */
+/** Evenly spaced points. `phase`, in [0, 1), staggers the markers of different lines. */
 function selectMarkerPoints(
   points: Coordinates[],
   markerCount: number,
   phase: number,
 ): Coordinates[] {
-  if (points.length === 0) return [];
-  const indices = Array.from({ length: markerCount - 1 }, (_value, index) =>
-    Math.floor(((index + 0.25 + phase) / markerCount) * points.length),
-  );
+  if (points.length <= markerCount) return points;
+  const stride = points.length / markerCount;
   return Array.from(
-    new Set([...indices, points.length - 1]),
-    (index) => points[index],
+    { length: markerCount },
+    (_value, index) => points[Math.floor((index + phase) * stride)],
   );
 }
 
@@ -78,7 +76,7 @@ export function createSeriesPaths(
     const markerPoints = selectMarkerPoints(
       runs.flat(),
       markersPerLine,
-      index / lines.length,
+      (index + 0.5) / lines.length,
     );
     runPaths.push(...createRunPaths(line, runs));
     markerPaths.push(

@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { ChartCanvas } from "@/components/graph/ChartCanvas";
+import { ReadoutStrip, ReadoutTime } from "@/components/graph/ChartReadout";
+import { LineLabel } from "@/components/graph/LineLabel";
+import { ZoomButton } from "@/components/graph/ZoomButton";
+import { AppText } from "@/components/shared/AppText";
+import { Card } from "@/components/shared/Card";
+import { usePreference } from "@/hooks/usePreference";
+import type { QuantityChart } from "@/types/chart.types";
+import type { TimeRange } from "@/types/common.types";
+import { formatChartTitle } from "@/utils/chart/chartText";
+
+const RH_CHART_HEIGHT = 200;
+const DEFAULT_CHART_HEIGHT = 150;
+
+interface ChartCardProps {
+  chart: QuantityChart;
+  range: TimeRange;
+}
+
+export function ChartCard({ chart, range }: ChartCardProps): ReactNode {
+  const tempUnit = usePreference("tempUnit");
+  const [width, setWidth] = useState(0);
+  const height =
+    chart.quantity === "rh" ? RH_CHART_HEIGHT : DEFAULT_CHART_HEIGHT;
+  return (
+    <Card testID={`chart-${chart.quantity}`} className="p-3.5">
+      <AppText role="heading" variant="label" color="muted">
+        {formatChartTitle(chart.quantity, tempUnit)}
+      </AppText>
+      <View className="my-1 flex-row flex-wrap gap-x-3">
+        {chart.lines.map((line) => (
+          <LineLabel key={line.id} line={line} />
+        ))}
+      </View>
+      <View
+        style={{ height }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {width > 0 && (
+          <ChartCanvas
+            chart={chart}
+            range={range}
+            width={width}
+            height={height}
+          />
+        )}
+      </View>
+      <View className="-mb-1 -mr-2.5 -mt-1.5 flex-row items-center">
+        <View className="flex-1">
+          <ReadoutTime />
+        </View>
+        <ZoomButton direction="out" />
+        <ZoomButton direction="in" />
+      </View>
+      <ReadoutStrip chart={chart} />
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { ReadingColumns, ReadingRow } from "@/components/readings/ReadingRow";
+import { AppText } from "@/components/shared/AppText";
+import { Banner } from "@/components/shared/Banner";
+import type { ReadingListView } from "@/database/readingListView";
+import { usePagedReadings } from "@/hooks/usePagedReadings";
+import type { SegmentReading } from "@/types/history.types";
+
+const PREFETCH_SCREEN_COUNT = 3;
+// New readings push the rows down only while the list is at its top.
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 8 };
+
+function renderRow({ item }: { item: SegmentReading }): ReactElement {
+  return <ReadingRow reading={item} />;
+}
+
+function getRowKey(reading: SegmentReading): string {
+  return reading.id;
+}
+
+function ColumnLabel({ text }: { text: string }): ReactNode {
+  return (
+    <AppText variant="label" color="muted" className="pr-1">
+      {text}
+    </AppText>
+  );
+}
+
+export function ReadingList({ view }: { view: ReadingListView }): ReactNode {
+  const { readings, loadNextPage, resetPages } = usePagedReadings(view);
+  return (
+    <>
+      <View className="border-y border-divider bg-inset py-2 pl-4 pr-3">
+        <ReadingColumns
+          time={<ColumnLabel text="Time" />}
+          temperature={<ColumnLabel text="Temp" />}
+          rh={<ColumnLabel text="RH" />}
+        />
+      </View>
+      <FlashList
+        data={readings}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={resetPages}
+        onEndReached={loadNextPage.run}
+        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
+      />
+      {!!loadNextPage.errorMessage && (
+        <View className="p-4">
+          <Banner
+            tone="danger"
+            message={loadNextPage.errorMessage}
+            action={{ label: "Try again", onPress: loadNextPage.run }}
+          />
+        </View>
+      )}
+    </>
+  );
+}
