@@ -1,15 +1,12 @@
 // Runs the alert rule against the stored breaches.
 import { METRICS } from "@/constants/channels";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
 import { listBreaches, saveTimeline } from "@/database/breaches";
 import type { DatabaseHandle } from "@/database/connection";
 import { listSeriesSegments } from "@/database/seriesSegments";
 import type { AlertRuleResult, Breach } from "@/types/alert.types";
 import type { ReadingSource, SeriesSegment } from "@/types/reading.types";
-import {
-  type AlertReading,
-  CLOCK_TOLERANCE_SECONDS,
-  evaluateReadings,
-} from "@/utils/alerts/alertRule";
+import { type AlertReading, evaluateReadings } from "@/utils/alerts/alertRule";
 import { getSegmentAt } from "@/utils/alerts/segmentAlignment";
 
 async function listSegmentsOfSeries(

@@ -1,11 +1,7 @@
 // Corrects stored breaches after a logger's placements have changed.
 import { METRICS } from "@/constants/channels";
 import { MIN_TIME } from "@/constants/time";
-import {
-  listBreaches,
-  saveTimeline,
-  type StoredBreach,
-} from "@/database/breaches";
+import { listBreaches, saveTimeline } from "@/database/breaches";
 import type { DatabaseHandle } from "@/database/connection";
 import { getExportChunk } from "@/database/readingPages";
 import { listSeriesSegments } from "@/database/seriesSegments";
@@ -46,10 +42,12 @@ async function replayHistory(
 
 /** Gives the remainder of `original` the end that no downloaded reading records: a live value or a limit change. */
 function restoreEnd(timeline: Breach[], original: Breach): Breach[] {
-  const { endedAt, endReason } = original;
+  const { limit, endedAt, endReason } = original;
   if (endReason !== "live" && endReason !== "limitChange") return timeline;
   return timeline.map((breach) =>
-    breach.occurredAt < endedAt && breach.endedAt > endedAt
+    breach.limit === limit &&
+    breach.occurredAt < endedAt &&
+    breach.endedAt > endedAt
       ? { ...breach, endedAt, endReason }
       : breach,
   );
@@ -57,27 +55,28 @@ function restoreEnd(timeline: Breach[], original: Breach): Breach[] {
 
 async function realignTimeline(
   db: DatabaseHandle,
-  breaches: StoredBreach[],
+  breaches: Breach[],
   context: RuleContext,
 ): Promise<Breach[]> {
-  let timeline = alignWithSegments(breaches, context.segments);
-  const endsById = new Map(timeline.map(({ id, endedAt }) => [id, endedAt]));
-  for (const original of breaches) {
-    const alignedEnd = endsById.get(original.id) ?? original.endedAt;
-    if (alignedEnd === original.endedAt) continue;
+  const alignedBreaches = alignWithSegments(breaches, context.segments);
+  const originalsById = new Map(breaches.map((breach) => [breach.id, breach]));
+  const replays: { original: Breach; range: TimeRange }[] = [];
+  let timeline: Breach[] = [];
+  for (const breach of alignedBreaches) {
+    const original = originalsById.get(breach.id);
+    if (!original || original === breach) {
+      timeline.push(breach);
+      continue;
+    }
     // The peak may lie beyond the new end, so the replay computes it again.
-    timeline = timeline.map((breach) =>
-      breach.id === original.id ? { ...breach, downloadedPeak: null } : breach,
-    );
+    timeline.push({ ...breach, downloadedPeak: null });
     // The range includes the reading that ended the breach.
-    const range = {
-      from: original.occurredAt,
-      to: Math.max(alignedEnd, original.endedAt) + 1,
-    };
-    timeline = restoreEnd(
-      await replayHistory(db, timeline, range, context),
-      original,
-    );
+    const to = Math.max(breach.endedAt, original.endedAt) + 1;
+    replays.push({ original, range: { from: breach.occurredAt, to } });
+  }
+  for (const { original, range } of replays) {
+    timeline = await replayHistory(db, timeline, range, context);
+    timeline = restoreEnd(timeline, original);
   }
   return timeline;
 }

@@ -2,6 +2,7 @@
 // threshold's state (none, below or above) at any time is the breach that covers that time.
 // Each reading is judged at its own recorded time, so old history cannot reset the live
 // state, and a breach that both sources show is stored once.
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
 import { MAX_TIME } from "@/constants/time";
 import type { Breach, BreachEndReason } from "@/types/alert.types";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
@@ -30,9 +31,6 @@ import { roundToHundredths } from "@/utils/units";
 
 /** In % RH or °C, whichever temperature unit is displayed. */
 const HYSTERESIS = 1;
-
-/** Downloaded times are not corrected for a clock offset up to this size. */
-export const CLOCK_TOLERANCE_SECONDS = 120;
 
 /** Only downloaded readings have an interval. */
 export type AlertReading = TimedMeasurement & { intervalSeconds?: number };
