@@ -35,7 +35,7 @@ export class SimulatedConnection implements RadioConnection {
 
   constructor(
     private readonly clock: Clock,
-    private readonly characteristics: SimulatedCharacteristic[],
+    readonly characteristics: SimulatedCharacteristic[],
     private readonly onEnd: () => void,
   ) {}
 
