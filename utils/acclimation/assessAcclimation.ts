@@ -1,4 +1,3 @@
-import { DAY_SECONDS } from "@/constants/time";
 import type {
   Acclimation,
   AcclimationCheck,
@@ -14,7 +13,7 @@ import {
   type FloorConstruction,
 } from "@/utils/acclimation/floorChecks";
 import { checkRoom } from "@/utils/acclimation/roomCheck";
-import { isGap } from "@/utils/history/readingRuns";
+import { hasRecentReading } from "@/utils/locationStatus";
 import { hasWoodMoisture } from "@/utils/subfloor";
 import { formatDuration } from "@/utils/timeFormat";
 
@@ -38,19 +37,18 @@ function findStaleCheck(
   sensors: { latestReading: SegmentReading }[],
   asOf: EpochSeconds,
 ): AcclimationCheck | null {
-  for (const { latestReading } of sensors) {
-    const ageSeconds = asOf - latestReading.recordedAt;
-    if (
-      ageSeconds > DAY_SECONDS &&
-      isGap(ageSeconds, latestReading.intervalSeconds)
-    ) {
-      return {
-        status: "stale",
-        text: `${subject} is not known: the last reading from ${latestReading.segment.loggerName} is ${formatDuration(ageSeconds)} old.`,
-      };
-    }
-  }
-  return null;
+  const staleReading = sensors
+    .map((sensor) => sensor.latestReading)
+    .find(
+      (reading) =>
+        !hasRecentReading({ segment: reading.segment, reading }, asOf),
+    );
+  if (!staleReading) return null;
+  const ageText = formatDuration(asOf - staleReading.recordedAt);
+  return {
+    status: "stale",
+    text: `${subject} is not known: the last reading from ${staleReading.segment.loggerName} is ${ageText} old.`,
+  };
 }
 
 export function assessAcclimation(
