@@ -118,6 +118,11 @@ export abstract class SimulatedLogger extends SimulatedPeripheral {
     );
   }
 
+  /** The index after the newest record that a download can reach. Overridden by a device that holds records back. */
+  getDownloadableEndIndex(): number {
+    return this.log.getEndIndex();
+  }
+
   getLiveMeasurements(): SimulatedMeasurement[] {
     const { climate } = this.log.getSettings();
     return this.log.geometry.channels.map((channel) =>

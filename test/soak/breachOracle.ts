@@ -1,0 +1,107 @@
+// Checks one series' RH events against its readings, without the alert rule's code.
+import assert from "node:assert/strict";
+
+import { TIME_TOLERANCE_SECONDS } from "@/test/soak/recordOracle";
+import type { SoakModel } from "@/test/soak/SoakModel";
+import type { Breach } from "@/types/alert.types";
+import type { StoredReading } from "@/types/history.types";
+
+interface Sample {
+  recordedAt: number;
+  rh: number | null;
+}
+
+/** Positive beyond the event's limit. */
+function getExcessHundredths({ rh }: Sample, { bound, limit }: Breach) {
+  return Math.round((rh! - limit) * 100) * (bound === "max" ? 1 : -1);
+}
+
+function isRecovery(sample: Sample, event: Breach) {
+  return getExcessHundredths(sample, event) <= -100;
+}
+
+function assertNoBreachMissed(
+  model: SoakModel,
+  readings: StoredReading[],
+  events: Breach[],
+) {
+  for (const reading of readings) {
+    const { seq, rh, recordedAt } = reading;
+    const limits = model.judgedRecords.get(seq)?.limits;
+    if (rh! >= (limits?.min ?? 0) && rh! <= (limits?.max ?? 100)) continue;
+    const isCovered = events.some(
+      ({ occurredAt, endedAt }) =>
+        occurredAt <= recordedAt &&
+        recordedAt <= endedAt + TIME_TOLERANCE_SECONDS,
+    );
+    if (!isCovered)
+      assert.fail(
+        `No event covers ${JSON.stringify(reading)}, which is outside ${JSON.stringify(limits)}`,
+      );
+  }
+}
+
+/** An event that spans a recovery hides the breach after it. */
+function assertNoBreachesMerged(readings: StoredReading[], events: Breach[]) {
+  for (const event of events) {
+    const recovery = readings.find((reading) => {
+      const secondsAfterLiveStart =
+        reading.recordedAt - (event.live?.firstAt ?? Infinity);
+      const mayPredateLiveStart =
+        secondsAfterLiveStart >= 0 &&
+        secondsAfterLiveStart <= TIME_TOLERANCE_SECONDS;
+      return (
+        reading.recordedAt > event.occurredAt &&
+        reading.recordedAt < event.endedAt &&
+        !mayPredateLiveStart &&
+        isRecovery(reading, event)
+      );
+    });
+    if (recovery)
+      assert.fail(
+        `Event ${JSON.stringify(event)} spans the recovery ${JSON.stringify(recovery)}`,
+      );
+  }
+}
+
+function assertNoBreachDoubled(
+  model: SoakModel,
+  samples: Sample[],
+  events: Breach[],
+) {
+  events.slice(1).forEach((event, index) => {
+    const previous = events[index];
+    const description = `Events ${JSON.stringify(previous)} and ${JSON.stringify(event)}`;
+    assert.ok(previous.endedAt <= event.occurredAt, `${description} overlap`);
+    if (previous.bound !== event.bound || previous.limit !== event.limit)
+      return;
+
+    const isBetween = (time: number) =>
+      time >= previous.occurredAt - TIME_TOLERANCE_SECONDS &&
+      time <= event.occurredAt;
+    const isSeparated =
+      model.editTimes.some(isBetween) ||
+      samples.some(
+        (sample) => isBetween(sample.recordedAt) && isRecovery(sample, event),
+      );
+    assert.ok(
+      isSeparated,
+      `${description} have no recovery, move or threshold edit between them`,
+    );
+  });
+}
+
+/** `events` are in time order. */
+export function assertBreaches(
+  model: SoakModel,
+  seriesId: number,
+  readings: StoredReading[],
+  events: Breach[],
+) {
+  const liveValues = model.liveValues.filter(
+    (value) => value.seriesId === seriesId,
+  );
+  assertNoBreachMissed(model, readings, events);
+  assertNoBreachesMerged(readings, events);
+  assertNoBreachDoubled(model, [...readings, ...liveValues], events);
+}
