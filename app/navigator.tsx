@@ -57,7 +57,12 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="LoggerDetail" component={LoggerDetailScreen} />
         <Stack.Screen name="Live" component={LiveScreen} />
         <Stack.Screen name="Download" component={DownloadScreen} />
-        <Stack.Screen name="Graph" component={GraphScreen} />
+        <Stack.Screen
+          name="Graph"
+          component={GraphScreen}
+          // The full-screen back swipe of iOS 26 would compete with dragging the readout.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="List" component={ListScreen} />
         <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
         <Stack.Screen name="Reports" component={ReportsScreen} />

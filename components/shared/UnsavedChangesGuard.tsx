@@ -1,11 +1,6 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import { Sheet } from "@/components/shared/Sheet";
+import { LeaveGuard } from "@/components/shared/LeaveGuard";
 
 /**
  * Asks before the back button or gesture discards a changed form.
@@ -16,25 +11,13 @@ export function UnsavedChangesGuard({
 }: {
   hasChanges: boolean;
 }): ReactNode {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
-
-  if (!blockedAction) return null;
+  if (!hasChanges) return null;
   return (
-    <Sheet
-      isOpen
+    <LeaveGuard
       title="Discard your changes?"
       helpText="What you changed here has not been saved."
       cancelLabel="Keep editing"
-      action={{
-        label: "Discard",
-        variant: "destructive",
-        onPress: () => navigation.dispatch(blockedAction),
-      }}
-      onClose={() => setBlockedAction(null)}
+      leaveLabel="Discard"
     />
   );
 }
