@@ -1,4 +1,8 @@
 import { SimulatedOpenLogger } from "@/dev/simulator/openProfile/SimulatedOpenLogger";
+import { SimulatedPvvxThermometer } from "@/dev/simulator/pvvx/SimulatedPvvxThermometer";
+import { SimulatedRuuviTag } from "@/dev/simulator/ruuvi/SimulatedRuuviTag";
+import { SimulatedDiyGadget } from "@/dev/simulator/sensirion/SimulatedDiyGadget";
+import { SimulatedSht43 } from "@/dev/simulator/sensirion/SimulatedSht43";
 import type {
   SimulatedLogger,
   SimulatedLoggerOptions,
@@ -17,6 +21,10 @@ export const SIMULATED_LOGGER_FACTORIES = {
     new SimulatedOpenLogger(clock, "ambientV2", options),
   ambientV1: (clock, options?) =>
     new SimulatedOpenLogger(clock, "ambientV1", options),
+  ruuviTag: (clock, options?) => new SimulatedRuuviTag(clock, options),
+  sensirion: (clock, options?) => new SimulatedSht43(clock, options),
+  sensirionDiy: (clock, options?) => new SimulatedDiyGadget(clock, options),
+  pvvx: (clock, options?) => new SimulatedPvvxThermometer(clock, options),
 } satisfies Record<string, LoggerFactory>;
 
 export type SimulatedLoggerKind = keyof typeof SIMULATED_LOGGER_FACTORIES;

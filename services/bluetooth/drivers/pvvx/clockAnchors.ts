@@ -1,0 +1,85 @@
+// Decides which of a span's two clock readings apply to each of its records.
+import type { ClockSpan } from "@/services/bluetooth/drivers/pvvx/clockSpans";
+import {
+  isClockContinuous,
+  parseLogPosition,
+} from "@/services/bluetooth/drivers/pvvx/logPosition";
+import type { LogRecord } from "@/services/bluetooth/drivers/shared/BatchWriter";
+import type { ClockAnchors } from "@/types/transport.types";
+
+export const MAX_DRIFT_PPM = 100;
+
+// Timestamps are whole seconds, so regular steps differ by less than this.
+const MIN_STEP_DEVIATION_SECONDS = 3;
+
+type AnchorLookup = (
+  record: LogRecord,
+  index: number,
+) => Omit<ClockAnchors, "maxDriftPpm">;
+
+/** Each index i at which the clock went back just before records[i]; records.length stands for `after`. */
+function listBackwardJumps({ before, after, records }: ClockSpan): number[] {
+  const times = [
+    before?.loggerTime ?? -Infinity,
+    ...records.map(({ time }) => time),
+    after?.loggerTime ?? Infinity,
+  ];
+  return times
+    .slice(1)
+    .flatMap((time, index) => (time < times[index] ? [index] : []));
+}
+
+/**
+ * A rebooted clock resumes 5 s after the last record, which leaves only one slightly irregular step.
+ * Returns the index of the record after the last such step, else records.length.
+ */
+function estimateRebootIndex(records: LogRecord[]): number {
+  const steps = records
+    .slice(1)
+    .map(({ time }, index) => time - records[index].time);
+  const stepIndex = steps.findLastIndex((step, index) =>
+    [steps[index - 1], steps[index + 1]].every(
+      (adjacentStep) =>
+        adjacentStep === undefined ||
+        Math.abs(step - adjacentStep) >= MIN_STEP_DEVIATION_SECONDS,
+    ),
+  );
+  return stepIndex === -1 ? records.length : stepIndex + 1;
+}
+
+function createAnchorLookup(span: ClockSpan): AnchorLookup {
+  const { before, after, records } = span;
+  // Records after the last reading were logged during this connection.
+  if (!after || isClockContinuous(before, after)) {
+    return () => ({ before, after, hasUnlocatedJump: false });
+  }
+
+  const { lastSetTime } = parseLogPosition(after);
+  const jumpIndexes = listBackwardJumps(span);
+  const hasHiddenReboot = lastSetTime === 0 && jumpIndexes.length === 0;
+  if (before && hasHiddenReboot) jumpIndexes.push(estimateRebootIndex(records));
+  const firstJumpIndex = jumpIndexes.at(0) ?? Infinity;
+  const lastJumpIndex = jumpIndexes.at(-1) ?? -Infinity;
+
+  return ({ time, intervalSeconds }, index) => {
+    // The first record stamped after lastSetTime can still precede the setting of a fast clock.
+    const followsLastSet =
+      lastSetTime &&
+      index >= lastJumpIndex &&
+      time > lastSetTime + intervalSeconds;
+    if (followsLastSet) return { before: null, after, hasUnlocatedJump: false };
+    return {
+      before: index < firstJumpIndex ? before : null,
+      after: index >= lastJumpIndex ? after : null,
+      hasUnlocatedJump: lastSetTime !== null,
+    };
+  };
+}
+
+export function addClockAnchors(span: ClockSpan): LogRecord[] {
+  const findAnchors = createAnchorLookup(span);
+  return span.records.map((record, index) => ({
+    ...record,
+    clockAnchors: { ...findAnchors(record, index), maxDriftPpm: MAX_DRIFT_PPM },
+  }));
+}
