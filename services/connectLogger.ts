@@ -1,7 +1,7 @@
 import { insertClockReading } from "@/database/clockReadings";
-import type { DatabaseHandle } from "@/database/connection";
 import {
   findLoggerBySerial,
+  getLogger,
   insertLogger,
   updateLogger,
 } from "@/database/loggers";
@@ -9,47 +9,32 @@ import type { CoreDependencies } from "@/services/CoreDependencies";
 import { getEpochSeconds } from "@/services/timers";
 import type { Logger, LoggerModel } from "@/types/logger.types";
 import type { LoggerAddress, LoggerLink } from "@/types/transport.types";
-import { AppError, throwIfAborted } from "@/utils/errors";
+import { throwIfAborted } from "@/utils/errors";
 
 type Dependencies = Pick<
   CoreDependencies,
   "transport" | "database" | "clock" | "device"
 >;
 
-async function getLoggerBySerial(
-  db: DatabaseHandle,
-  serial: string,
-): Promise<Logger> {
-  const logger = await findLoggerBySerial(db, serial);
-  if (logger) return logger;
-  throw new AppError(
-    `Logger with serial ${serial} was deleted while connecting`,
-    "This logger has been forgotten.",
-  );
-}
-
+/** Returns the logger's id. */
 async function upsertLogger(
   { database, clock, device }: Dependencies,
   link: LoggerLink,
   model: LoggerModel,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<string> {
   const { serial, bluetoothId } = link;
   const capabilities = await link.readCapabilities();
   const now = getEpochSeconds(clock);
   const fields = { ...capabilities, bluetoothId, capabilitiesReadAt: now };
-  await database.write(async (db) => {
+  return database.write(async (db) => {
     // Forgetting a logger aborts its connection attempt, which must not insert it again.
     throwIfAborted(signal);
-    const logger = await findLoggerBySerial(db, serial);
-    if (logger) return updateLogger(db, logger.id, fields);
-    await insertLogger(db, {
-      ...fields,
-      id: device.createId(),
-      serial,
-      model,
-      addedAt: now,
-    });
+    const storedLogger = await findLoggerBySerial(db, serial);
+    const id = storedLogger?.id ?? device.createId();
+    if (storedLogger) await updateLogger(db, id, fields);
+    else await insertLogger(db, { ...fields, id, serial, model, addedAt: now });
+    return id;
   });
 }
 
@@ -60,21 +45,25 @@ export async function connectLogger(
   signal: AbortSignal,
 ): Promise<{ link: LoggerLink; logger: Logger }> {
   const { transport, database } = dependencies;
+  let loggerId: string;
   const link = await transport.connect(address, {
     signal,
-    onIdentified: (identifiedLink) =>
-      upsertLogger(dependencies, identifiedLink, address.model, signal),
-    onClockRead: (serial, reading) =>
-      database.write(async (db) => {
-        const logger = await getLoggerBySerial(db, serial);
-        await insertClockReading(db, logger.id, reading);
-      }),
+    onIdentified: async (identifiedLink) => {
+      loggerId = await upsertLogger(
+        dependencies,
+        identifiedLink,
+        address.model,
+        signal,
+      );
+    },
+    onClockRead: (reading) =>
+      database.write((db) => insertClockReading(db, loggerId, reading)),
   });
   try {
-    const logger = await database.read((db) =>
-      getLoggerBySerial(db, link.serial),
-    );
-    return { link, logger };
+    return {
+      link,
+      logger: await database.read((db) => getLogger(db, loggerId)),
+    };
   } catch (error) {
     await link.close();
     throw error;

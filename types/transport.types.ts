@@ -58,7 +58,7 @@ export interface ConnectOptions {
   /** Awaited once the serial is verified, before the clock is read. */
   onIdentified(link: LoggerLink): Promise<void>;
   /** Awaited before the clock is set, and again after it. Not called for a logger without a clock. */
-  onClockRead(serial: string, reading: ClockReading): Promise<void>;
+  onClockRead(reading: ClockReading): Promise<void>;
 }
 
 export interface HistoryRecord {

@@ -1,7 +1,9 @@
 import { LOGGER_DRIVERS } from "@/services/bluetooth/drivers/driverTable";
 import { locateLogger } from "@/services/bluetooth/locateLogger";
-import type { LoggerDriver } from "@/services/bluetooth/LoggerDriver";
-import type { OpenedLink } from "@/services/bluetooth/openLink";
+import type {
+  LoggerClock,
+  LoggerDriver,
+} from "@/services/bluetooth/LoggerDriver";
 import { scanForLoggers } from "@/services/bluetooth/scanForLoggers";
 import { getEpochSeconds } from "@/services/timers";
 import type { LoggerModel } from "@/types/logger.types";
@@ -22,14 +24,13 @@ function getDriver(model: LoggerModel): LoggerDriver {
  * The second reading proves the write and is the origin of any later drift.
  */
 async function synchronizeClock(
-  { link, loggerClock }: OpenedLink,
+  loggerClock: LoggerClock,
   clock: Clock,
   { signal, onClockRead }: ConnectOptions,
 ): Promise<void> {
-  if (!loggerClock) return;
-  await onClockRead(link.serial, await loggerClock.readTime(signal));
+  await onClockRead(await loggerClock.readTime(signal));
   await loggerClock.writeTime(getEpochSeconds(clock), signal);
-  await onClockRead(link.serial, await loggerClock.readTime(signal));
+  await onClockRead(await loggerClock.readTime(signal));
 }
 
 export function createTransport(radio: Radio, clock: Clock): LoggerTransport {
@@ -52,7 +53,8 @@ export function createTransport(radio: Radio, clock: Clock): LoggerTransport {
       try {
         throwIfAborted(signal);
         await options.onIdentified(opened.link);
-        await synchronizeClock(opened, clock, options);
+        if (opened.loggerClock)
+          await synchronizeClock(opened.loggerClock, clock, options);
         throwIfAborted(signal);
         return opened.link;
       } catch (error) {
