@@ -29,8 +29,15 @@ function createPhoneProject(platform) {
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
     moduleNameMapper,
     resolver: "react-native-worklets/jest/resolver.js",
-    setupFiles: ["react-native-gesture-handler/jestSetup"],
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/test/support/nativeViewMocks.ts",
+    ],
+    transform: {
+      "\\.mjs$": transform["\\.[jt]sx?$"],
+      // Only Metro compiles global.css; Jest treats it as an asset.
+      "\\.css$": "jest-expo/src/preset/assetFileTransformer.js",
+    },
     transformIgnorePatterns: [
       "/node_modules/(?!.*(react-native|expo|react-navigation|nativewind|flash-list|d3-|internmap))",
     ],
