@@ -10,10 +10,8 @@ import { listRollups } from "@/database/rollups";
 import type { TimeRange } from "@/types/common.types";
 import type { LimitSummary } from "@/types/history.types";
 import type { Metric, SeriesSegment } from "@/types/reading.types";
-import {
-  createLimitSummary,
-  LimitAccumulator,
-} from "@/utils/history/LimitAccumulator";
+import { LimitAccumulator } from "@/utils/history/LimitAccumulator";
+import { createLimitSummary } from "@/utils/history/limitSummary";
 import type { Rollup } from "@/utils/history/rollup";
 import {
   expandToBuckets,

@@ -4,7 +4,7 @@ import type { DatabaseHandle } from "@/database/connection";
 import {
   attachSegment,
   clipToSegment,
-  ERROR_CODE_FLAG,
+  IS_NOT_ERROR_CODE,
   type ReadingScan,
   scanReadings,
 } from "@/database/readingRows";
@@ -21,7 +21,7 @@ async function findFirstUsableReadings(
   const results = await scanReadings(
     db,
     segments.map((segment) => clipToSegment(range, segment)),
-    { order, limit: 1, condition: `flags & ${ERROR_CODE_FLAG} = 0` },
+    { order, limit: 1, condition: IS_NOT_ERROR_CODE },
   );
   return results.map(([reading], index) =>
     reading ? attachSegment(reading, segments[index]) : null,

@@ -1,98 +1,92 @@
 import type { DatabaseHandle } from "@/database/connection";
+import { readPlotPoints } from "@/database/plotPoints";
+import { type RangePart, splitIntoParts } from "@/database/rangeParts";
 import {
   clipToSegment,
-  scanReadings,
+  countReadingsUpTo,
   type SeriesRange,
 } from "@/database/readingRows";
 import { listRollups } from "@/database/rollups";
 import type { TimeRange } from "@/types/common.types";
-import type { SegmentPlot } from "@/types/history.types";
+import type { SegmentPlot, TimedValue } from "@/types/history.types";
 import type { Quantity, SeriesSegment } from "@/types/reading.types";
-import { mergeByBucket, rollUpByBucket } from "@/utils/history/buckets";
 import {
   chooseBucketSeconds,
   choosePlotLevel,
   MAX_POINT_COUNT,
-  plotBuckets,
-  plotReadings,
+  selectBucketExtremes,
+  splitAtGaps,
 } from "@/utils/history/plotLines";
-import { LEVEL_SECONDS, RAW_LEVEL } from "@/utils/history/rollupLevels";
+import {
+  listGapsBetween,
+  listRunsWithQuantity,
+  type ReadingRun,
+} from "@/utils/history/readingRuns";
+import { mergeRollups } from "@/utils/history/rollup";
+import {
+  expandToBuckets,
+  LEVEL_SECONDS,
+  RAW_LEVEL,
+  TOP_LEVEL,
+} from "@/utils/history/rollupLevels";
 
-interface PlotRequest {
-  axis: TimeRange;
-  /** One for each segment. */
-  ranges: SeriesRange[];
-  quantities: readonly Quantity[];
+/** Whether the ranges of one series together have too many points. `counts` has one entry for each range. */
+function exceedsPointLimit(
+  seriesId: number,
+  ranges: SeriesRange[],
+  counts: number[],
+): boolean {
+  const seriesCount = counts
+    .filter((_, index) => ranges[index].seriesId === seriesId)
+    .reduce((total, count) => total + count);
+  return seriesCount > MAX_POINT_COUNT;
 }
 
-/** Returns each range's bucket length, or null where its series has few enough readings to plot them all. */
-function listBucketSeconds(
-  { axis, ranges }: PlotRequest,
-  readingCounts: number[],
-  unitSeconds: number,
-): (number | null)[] {
-  const occupiedRanges = ranges
-    .map((range, index) => ({ ...range, readingCount: readingCounts[index] }))
-    .filter((range) => range.readingCount > 0);
-  return ranges.map(({ seriesId }) => {
-    const seriesRanges = occupiedRanges.filter(
-      (range) => range.seriesId === seriesId,
-    );
-    return sumReadingCounts(seriesRanges) > MAX_POINT_COUNT
-      ? chooseBucketSeconds(axis, seriesRanges, unitSeconds)
-      : null;
+/** A series with few enough readings is read raw, so that each of them is plotted. */
+async function choosePlotParts(
+  db: DatabaseHandle,
+  ranges: SeriesRange[],
+  axis: TimeRange,
+): Promise<RangePart[][]> {
+  const level = choosePlotLevel(axis);
+  if (level === RAW_LEVEL)
+    return ranges.map((range) => splitIntoParts(range, level));
+  const counts = await countReadingsUpTo(db, ranges, MAX_POINT_COUNT + 1);
+  return ranges.map((range) => {
+    const isDense = exceedsPointLimit(range.seriesId, ranges, counts);
+    return splitIntoParts(range, isDense ? level : RAW_LEVEL);
   });
 }
 
-function sumReadingCounts(items: { readingCount: number }[]): number {
-  return items.reduce((count, item) => count + item.readingCount, 0);
+/** Returns the runs of the top-level rollups that overlap each range. A gap outside it breaks no line. */
+async function listSurroundingRuns(
+  db: DatabaseHandle,
+  ranges: SeriesRange[],
+): Promise<ReadingRun[][]> {
+  const expandedRanges = ranges.map(({ seriesId, from, to }) => ({
+    seriesId,
+    ...expandToBuckets({ from, to }, LEVEL_SECONDS[TOP_LEVEL]),
+  }));
+  const results = await listRollups(db, expandedRanges, []);
+  return results.map((rollups) => mergeRollups(rollups, []).runs);
 }
 
-async function plotFromReadings(
-  db: DatabaseHandle,
-  request: PlotRequest,
-): Promise<SegmentPlot["lines"][]> {
-  const { ranges, quantities } = request;
-  const readings = await scanReadings(db, ranges);
-  const readingCounts = readings.map((rangeReadings) => rangeReadings.length);
-  return listBucketSeconds(request, readingCounts, 1).map((seconds, index) =>
-    seconds === null
-      ? plotReadings(readings[index], quantities)
-      : plotBuckets(
-          rollUpByBucket(readings[index], seconds, quantities),
-          quantities,
-        ),
-  );
-}
-
-async function plotFromRollups(
-  db: DatabaseHandle,
-  request: PlotRequest,
-  level: number,
-): Promise<SegmentPlot["lines"][]> {
-  const { ranges, quantities } = request;
-  const rollups = await listRollups(db, ranges, quantities, level);
-  const readingCounts = rollups.map(sumReadingCounts);
-  const bucketSeconds = listBucketSeconds(
-    request,
-    readingCounts,
-    LEVEL_SECONDS[level],
-  );
-  const sparseRanges = ranges.filter(
-    (_, index) => bucketSeconds[index] === null,
-  );
-  const sparseReadings = await scanReadings(db, sparseRanges);
-  return bucketSeconds.map((seconds, index) =>
-    seconds === null
-      ? plotReadings(
-          sparseReadings[sparseRanges.indexOf(ranges[index])],
-          quantities,
-        )
-      : plotBuckets(
-          mergeByBucket(rollups[index], seconds, quantities),
-          quantities,
-        ),
-  );
+/** Reduces the points of one quantity, given for each range, to MAX_POINT_COUNT a series. */
+function downsamplePoints(
+  pointsByRange: TimedValue[][],
+  ranges: SeriesRange[],
+  axis: TimeRange,
+): TimedValue[][] {
+  const counts = pointsByRange.map((points) => points.length);
+  return pointsByRange.map((points, index) => {
+    const { seriesId } = ranges[index];
+    if (!exceedsPointLimit(seriesId, ranges, counts)) return points;
+    const seriesRanges = ranges.filter((range) => range.seriesId === seriesId);
+    return selectBucketExtremes(
+      points,
+      chooseBucketSeconds(axis, seriesRanges),
+    );
+  });
 }
 
 /**
@@ -106,11 +100,20 @@ export async function getSegmentPlots(
   quantities: readonly Quantity[],
 ): Promise<SegmentPlot[]> {
   const ranges = segments.map((segment) => clipToSegment(axis, segment));
-  const request = { axis, ranges, quantities };
-  const level = choosePlotLevel(axis);
-  const lines =
-    level === RAW_LEVEL
-      ? await plotFromReadings(db, request)
-      : await plotFromRollups(db, request, level);
-  return segments.map((segment, index) => ({ segment, lines: lines[index] }));
+  const partsByRange = await choosePlotParts(db, ranges, axis);
+  const results = await readPlotPoints(db, partsByRange, quantities);
+  const runsByRange = await listSurroundingRuns(db, ranges);
+
+  const plots = segments.map((segment): SegmentPlot => ({
+    segment,
+    lines: {},
+  }));
+  quantities.forEach((quantity, quantityIndex) => {
+    const pointsByRange = results.map((points) => points[quantityIndex]);
+    downsamplePoints(pointsByRange, ranges, axis).forEach((points, index) => {
+      const runs = listRunsWithQuantity(runsByRange[index], quantity);
+      plots[index].lines[quantity] = splitAtGaps(points, listGapsBetween(runs));
+    });
+  });
+  return plots;
 }

@@ -11,7 +11,7 @@ import type {
 import { fromHundredths, toHundredths } from "@/utils/units";
 
 const SUSPECT_FLAG = 1;
-export const ERROR_CODE_FLAG = 2;
+const ERROR_CODE_FLAG = 2;
 const TIME_ESTIMATED_FLAG = 4;
 
 const QUALITY_FLAGS: Record<ReadingQuality, number> = {
@@ -19,6 +19,8 @@ const QUALITY_FLAGS: Record<ReadingQuality, number> = {
   suspect: SUSPECT_FLAG,
   errorCode: ERROR_CODE_FLAG,
 };
+
+export const IS_NOT_ERROR_CODE = `flags & ${ERROR_CODE_FLAG} = 0`;
 
 export const READING_COLUMNS =
   "recorded_at, seq, temp_c, rh, interval_seconds, flags";
@@ -86,7 +88,23 @@ export function attachSegment(
 ): SegmentReading {
   const { seriesId, loggerId, channel } = segment;
   const id = `${seriesId}:${reading.seq}`;
-  return { ...reading, id, loggerId, channel, segment };
+  return { id, loggerId, channel, segment, ...reading };
+}
+
+const IS_IN_RANGE = `series_id = input.series_id
+  AND recorded_at >= input.from_time AND recorded_at < input.to_time`;
+
+function selectForEachRange<Row>(
+  db: DatabaseHandle,
+  ranges: SeriesRange[],
+  sql: string,
+  outputColumns: string,
+): Promise<Row[][]> {
+  return selectForEach<Row>(
+    db,
+    { inputColumns: "series_id, from_time, to_time", sql, outputColumns },
+    ranges.map(({ seriesId, from, to }) => [seriesId, from, to]),
+  );
 }
 
 export interface ReadingScan {
@@ -97,23 +115,44 @@ export interface ReadingScan {
   condition?: string;
 }
 
-/** Returns the readings of each range, ordered by time and seq, in one statement. */
+/** Returns the given columns of the readings in each range, ordered by time and seq, in one statement. */
+export function scanReadingColumns<Row>(
+  db: DatabaseHandle,
+  ranges: SeriesRange[],
+  columns: string,
+  { order = "ASC", limit = -1, condition = "TRUE" }: ReadingScan = {},
+): Promise<Row[][]> {
+  const sql = `SELECT ${columns} FROM readings WHERE ${IS_IN_RANGE} AND (${condition})
+               ORDER BY recorded_at ${order}, seq ${order} LIMIT ${limit}`;
+  return selectForEachRange<Row>(db, ranges, sql, columns);
+}
+
 export async function scanReadings(
   db: DatabaseHandle,
   ranges: SeriesRange[],
-  { order = "ASC", limit = -1, condition = "TRUE" }: ReadingScan = {},
+  scan?: ReadingScan,
 ): Promise<StoredReading[][]> {
-  const results = await selectForEach<ReadingRow>(
+  const results = await scanReadingColumns<ReadingRow>(
     db,
-    {
-      inputColumns: "series_id, from_time, to_time",
-      sql: `SELECT ${READING_COLUMNS} FROM readings
-            WHERE series_id = input.series_id AND (${condition})
-              AND recorded_at >= input.from_time AND recorded_at < input.to_time
-            ORDER BY recorded_at ${order}, seq ${order} LIMIT ${limit}`,
-      outputColumns: READING_COLUMNS,
-    },
-    ranges.map(({ seriesId, from, to }) => [seriesId, from, to]),
+    ranges,
+    READING_COLUMNS,
+    scan,
   );
   return results.map((rows) => rows.map(decodeReading));
+}
+
+/** Counts the readings in each range, stopping at `maxCount`. */
+export async function countReadingsUpTo(
+  db: DatabaseHandle,
+  ranges: SeriesRange[],
+  maxCount: number,
+): Promise<number[]> {
+  const sql = `SELECT count(*) AS row_count FROM (SELECT 1 FROM readings WHERE ${IS_IN_RANGE} LIMIT ${maxCount})`;
+  const results = await selectForEachRange<[number]>(
+    db,
+    ranges,
+    sql,
+    "row_count",
+  );
+  return results.map(([[rowCount]]) => rowCount);
 }

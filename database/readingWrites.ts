@@ -27,7 +27,7 @@ async function insertRows(
   if (rows.length === 0) return;
   await db.execute(
     `INSERT INTO readings (series_id, ${READING_COLUMNS})
-     ${formatValuesClause(rows.map((row) => [seriesId, ...row]))}
+     SELECT ${seriesId}, * FROM (${formatValuesClause(rows)}) WHERE TRUE
      ON CONFLICT DO NOTHING`,
   );
 }

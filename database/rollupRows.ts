@@ -2,129 +2,113 @@
 // interval, so it is packed: times are offsets from the bucket's start, an extreme and its offset
 // share one integer, and counts and weights that follow from the runs are not stored.
 import type { EpochSeconds } from "@/types/common.types";
+import type { TimedValue } from "@/types/history.types";
 import type { SqlValue } from "@/types/ports.types";
 import type { Quantity } from "@/types/reading.types";
 import { getBucketIndex } from "@/utils/history/buckets";
-import { hasQuantity, type ReadingRun } from "@/utils/history/readingRuns";
-import {
-  getRollupStart,
-  type QuantityAggregate,
-  type Rollup,
-} from "@/utils/history/rollup";
+import { type ReadingRun, sumIntervals } from "@/utils/history/readingRuns";
+import { getRollupStart, type Rollup } from "@/utils/history/rollup";
 import { LEVEL_SECONDS } from "@/utils/history/rollupLevels";
 import { fromHundredths, toHundredths } from "@/utils/units";
 
-const AGGREGATE_COLUMNS: Record<Quantity, string> = {
-  tempC: "temp_min, temp_max, temp_sum",
-  rh: "rh_min, rh_max, rh_sum",
-  woodMoisture: "wood_moisture_min, wood_moisture_max, wood_moisture_sum",
-  dewPointC: "dew_point_min, dew_point_max, dew_point_sum",
+/** Each quantity has the columns <prefix>_min, <prefix>_max and <prefix>_sum, which are NULL without values. */
+export const COLUMN_PREFIXES: Record<Quantity, string> = {
+  tempC: "temp",
+  rh: "rh",
+  woodMoisture: "wood_moisture",
+  dewPointC: "dew_point",
 };
-const COLUMNS_PER_AGGREGATE = 3;
-
-type RunTuple = [
-  firstOffset: number,
-  lastOffset: number,
-  readingCount: number,
-  intervalSeconds: number,
-  quantityMask: number,
-];
+const FIRST_AGGREGATE_INDEX = 5;
+const VALUES_PER_AGGREGATE = 3;
+const VALUES_PER_RUN = 5;
 
 /** The parsed `runs` column, then the columns of listIntegerColumns. */
 export type RollupRow = [
-  runs: RunTuple[],
+  runValues: number[],
   bucketIndex: number,
   suspectCount: number,
   errorCodeCount: number,
   timeEstimatedCount: number,
-  ...aggregateValues: number[],
+  ...aggregateValues: (number | null)[],
 ];
 
-interface Bucket {
+export interface Bucket {
   start: EpochSeconds;
   seconds: number;
 }
 
-/** The columns after `runs`, for the given quantities. */
+export function getBucket(level: number, bucketIndex: number): Bucket {
+  const seconds = LEVEL_SECONDS[level];
+  return { start: bucketIndex * seconds, seconds };
+}
+
 export function listIntegerColumns(quantities: readonly Quantity[]): string {
   return [
     "bucket_index, suspect_count, error_code_count, time_estimated_count",
-    ...quantities.map((quantity) => AGGREGATE_COLUMNS[quantity]),
+    ...quantities
+      .map((quantity) => COLUMN_PREFIXES[quantity])
+      .map((prefix) => `${prefix}_min, ${prefix}_max, ${prefix}_sum`),
   ].join(", ");
 }
 
-function packExtreme(value: number, time: number, bucket: Bucket): number {
+function packExtreme({ time, value }: TimedValue, bucket: Bucket): number {
   return toHundredths(value) * bucket.seconds + (time - bucket.start);
 }
 
-/** Returns `runs` and the integer columns of a rollup that was built with all QUANTITIES. */
+export function unpackExtreme(packed: number, bucket: Bucket): TimedValue {
+  const hundredths = Math.floor(packed / bucket.seconds);
+  const offsetSeconds = packed - hundredths * bucket.seconds;
+  return {
+    time: bucket.start + offsetSeconds,
+    value: fromHundredths(hundredths),
+  };
+}
+
+function encodeRuns(runs: ReadingRun[], { start }: Bucket): string {
+  const runValues = runs.map(
+    (run) =>
+      `${run.firstTime - start},${run.lastTime - start},${run.readingCount},${run.intervalSeconds},${run.quantityMask}`,
+  );
+  return `[${runValues.join()}]`;
+}
+
+function decodeRuns(values: number[], { start }: Bucket): ReadingRun[] {
+  const runs: ReadingRun[] = [];
+  for (let index = 0; index < values.length; index += VALUES_PER_RUN) {
+    runs.push({
+      firstTime: start + values[index],
+      lastTime: start + values[index + 1],
+      readingCount: values[index + 2],
+      intervalSeconds: values[index + 3],
+      quantityMask: values[index + 4],
+    });
+  }
+  return runs;
+}
+
+/** Returns `level`, `runs` and the integer columns of a rollup that was built with all QUANTITIES. */
 export function encodeRollup(rollup: Rollup, level: number): SqlValue[] {
-  const seconds = LEVEL_SECONDS[level];
-  const bucketIndex = getBucketIndex(getRollupStart(rollup), seconds);
-  const bucket = { start: bucketIndex * seconds, seconds };
-  const runTuples = rollup.runs.map((run): RunTuple => [
-    run.firstTime - bucket.start,
-    run.lastTime - bucket.start,
-    run.readingCount,
-    run.intervalSeconds,
-    run.quantityMask,
-  ]);
-  const row = [
-    JSON.stringify(runTuples),
+  const bucketIndex = getBucketIndex(
+    getRollupStart(rollup),
+    LEVEL_SECONDS[level],
+  );
+  const bucket = getBucket(level, bucketIndex);
+  const row: SqlValue[] = [
+    level,
+    encodeRuns(rollup.runs, bucket),
     bucketIndex,
     rollup.suspectCount,
     rollup.errorCodeCount,
     rollup.timeEstimatedCount,
   ];
   for (const aggregate of rollup.aggregates) {
-    if (!aggregate) row.push(0, 0, 0);
-    else
-      row.push(
-        packExtreme(aggregate.min, aggregate.minTime, bucket),
-        packExtreme(aggregate.max, aggregate.maxTime, bucket),
-        aggregate.weightedSum,
-      );
+    row.push(
+      aggregate && packExtreme(aggregate.min, bucket),
+      aggregate && packExtreme(aggregate.max, bucket),
+      aggregate && aggregate.weightedSum,
+    );
   }
   return row;
-}
-
-function decodeRun(tuple: RunTuple, bucket: Bucket): ReadingRun {
-  const [firstOffset, lastOffset, readingCount, intervalSeconds, quantityMask] =
-    tuple;
-  return {
-    firstTime: bucket.start + firstOffset,
-    lastTime: bucket.start + lastOffset,
-    readingCount,
-    intervalSeconds,
-    quantityMask,
-  };
-}
-
-function sumWeights(runs: ReadingRun[], quantity: Quantity): number {
-  let weightSeconds = 0;
-  for (const run of runs) {
-    if (hasQuantity(run, quantity))
-      weightSeconds += run.readingCount * run.intervalSeconds;
-  }
-  return weightSeconds;
-}
-
-function decodeAggregate(
-  [packedMin, packedMax, weightedSum]: number[],
-  weightSeconds: number,
-  { start, seconds }: Bucket,
-): QuantityAggregate | null {
-  if (weightSeconds === 0) return null;
-  const minHundredths = Math.floor(packedMin / seconds);
-  const maxHundredths = Math.floor(packedMax / seconds);
-  return {
-    min: fromHundredths(minHundredths),
-    minTime: start + packedMin - minHundredths * seconds,
-    max: fromHundredths(maxHundredths),
-    maxTime: start + packedMax - maxHundredths * seconds,
-    weightSeconds,
-    weightedSum,
-  };
 }
 
 export function decodeRollup(
@@ -133,28 +117,31 @@ export function decodeRollup(
   quantities: readonly Quantity[],
 ): Rollup {
   const [
-    runTuples,
+    runValues,
     bucketIndex,
     suspectCount,
     errorCodeCount,
     timeEstimatedCount,
-    ...aggregateValues
   ] = row;
-  const seconds = LEVEL_SECONDS[level];
-  const bucket = { start: bucketIndex * seconds, seconds };
-  const runs = runTuples.map((tuple) => decodeRun(tuple, bucket));
+  const bucket = getBucket(level, bucketIndex);
+  const runs = decodeRuns(runValues, bucket);
+  const aggregates = quantities.map((quantity, quantityIndex) => {
+    const index = FIRST_AGGREGATE_INDEX + quantityIndex * VALUES_PER_AGGREGATE;
+    if (row[index] === null) return null;
+    return {
+      min: unpackExtreme(row[index] as number, bucket),
+      max: unpackExtreme(row[index + 1] as number, bucket),
+      weightSeconds: sumIntervals(runs, quantity),
+      weightedSum: row[index + 2] as number,
+    };
+  });
+  const readingCount = runs.reduce((count, run) => count + run.readingCount, 0);
   return {
-    readingCount: runs.reduce((count, run) => count + run.readingCount, 0),
+    readingCount,
     suspectCount,
     errorCodeCount,
     timeEstimatedCount,
     runs,
-    aggregates: quantities.map((quantity, index) =>
-      decodeAggregate(
-        aggregateValues.slice(index * COLUMNS_PER_AGGREGATE),
-        sumWeights(runs, quantity),
-        bucket,
-      ),
-    ),
+    aggregates,
   };
 }

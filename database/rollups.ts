@@ -1,6 +1,13 @@
 import { QUANTITIES } from "@/constants/quantities";
-import { formatValuesClause, selectForEach } from "@/database/bulkSql";
+import { HOUR_SECONDS } from "@/constants/time";
+import { formatValuesClause } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
+import {
+  type RangePart,
+  readParts,
+  scanRollupColumns,
+  splitIntoParts,
+} from "@/database/rangeParts";
 import { scanReadings, type SeriesRange } from "@/database/readingRows";
 import {
   decodeRollup,
@@ -12,83 +19,56 @@ import type { TimeRange } from "@/types/common.types";
 import type { SqlValue } from "@/types/ports.types";
 import type { NewReading, Quantity } from "@/types/reading.types";
 import { mergeByBucket, rollUpByBucket } from "@/utils/history/buckets";
-import {
-  getRollupStart,
-  type Rollup,
-  rollUpReadings,
-} from "@/utils/history/rollup";
+import { getRollupStart, type Rollup } from "@/utils/history/rollup";
 import {
   expandToBuckets,
   HOUR_LEVEL,
   LEVEL_SECONDS,
-  type LevelRange,
-  RAW_LEVEL,
-  splitRangeByLevel,
   TOP_LEVEL,
 } from "@/utils/history/rollupLevels";
 import { isInRange } from "@/utils/timeRange";
 
-/** Returns the stored rollups of each range, which consists of whole buckets of its level. */
-async function scanRollups(
+async function computeRollups(
   db: DatabaseHandle,
-  ranges: (SeriesRange & LevelRange)[],
+  parts: RangePart[],
   quantities: readonly Quantity[],
 ): Promise<Rollup[][]> {
-  const integerColumns = listIntegerColumns(quantities);
-  const results = await selectForEach<RollupRow>(
-    db,
-    {
-      inputColumns: "series_id, level, from_index, to_index",
-      sql: `SELECT runs, ${integerColumns} FROM reading_rollups
-            WHERE series_id = input.series_id AND level = input.level
-              AND bucket_index >= input.from_index AND bucket_index < input.to_index
-            ORDER BY bucket_index`,
-      outputColumns: `json(runs), ${integerColumns}`,
-    },
-    ranges.map(({ seriesId, level, from, to }) => {
-      const seconds = LEVEL_SECONDS[level];
-      return [seriesId, level, from / seconds, to / seconds];
-    }),
-  );
-  return results.map((rows, index) =>
-    rows.map((row) => decodeRollup(row, ranges[index].level, quantities)),
+  const results = await scanReadings(db, parts);
+  return results.map((readings) =>
+    rollUpByBucket(readings, HOUR_SECONDS, quantities),
   );
 }
 
-/**
- * Returns, for each range, rollups in time order that hold exactly its readings: stored buckets
- * of at most `maxLevel`, and partial hours computed from raw rows. Takes two statements.
- */
+async function readStoredRollups(
+  db: DatabaseHandle,
+  parts: RangePart[],
+  quantities: readonly Quantity[],
+): Promise<Rollup[][]> {
+  const integerColumns = listIntegerColumns(quantities);
+  const results = await scanRollupColumns<RollupRow>(
+    db,
+    parts,
+    `runs, ${integerColumns}`,
+    `json(runs), ${integerColumns}`,
+  );
+  return results.map((rows, index) =>
+    rows.map((row) => decodeRollup(row, parts[index].level, quantities)),
+  );
+}
+
+/** Returns, for each range, rollups of at most `maxLevel` in time order that hold exactly its readings. */
 export async function listRollups(
   db: DatabaseHandle,
   ranges: SeriesRange[],
   quantities: readonly Quantity[],
   maxLevel = TOP_LEVEL,
 ): Promise<Rollup[][]> {
-  const parts = ranges.flatMap((range, rangeIndex) =>
-    splitRangeByLevel(range, maxLevel).map(({ from, to, level }) => {
-      return { seriesId: range.seriesId, from, to, level, rangeIndex };
-    }),
+  const results = await readParts(
+    ranges.map((range) => splitIntoParts(range, maxLevel)),
+    (parts) => computeRollups(db, parts, quantities),
+    (parts) => readStoredRollups(db, parts, quantities),
   );
-  const rawParts = parts.filter((part) => part.level === RAW_LEVEL);
-  const storedParts = parts.filter((part) => part.level !== RAW_LEVEL);
-  const rawResults = await scanReadings(db, rawParts);
-  const storedResults = await scanRollups(db, storedParts, quantities);
-
-  const results = ranges.map((): Rollup[] => []);
-  rawResults.forEach((readings, index) => {
-    if (readings.length === 0) return;
-    const rollup = rollUpReadings(readings, quantities);
-    results[rawParts[index].rangeIndex].push(rollup);
-  });
-  storedResults.forEach((rollups, index) => {
-    results[storedParts[index].rangeIndex].push(...rollups);
-  });
-  return results.map((rollups) =>
-    rollups.sort(
-      (first, second) => getRollupStart(first) - getRollupStart(second),
-    ),
-  );
+  return results.map((rollupsByPart) => rollupsByPart.flat());
 }
 
 async function deleteOverlappingRollups(
@@ -126,7 +106,7 @@ export async function replaceRollups(
     QUANTITIES,
   );
   let rollups = earlierRollups.concat(
-    rollUpByBucket(readings, LEVEL_SECONDS[HOUR_LEVEL], QUANTITIES),
+    rollUpByBucket(readings, HOUR_SECONDS, QUANTITIES),
     laterRollups,
   );
 
@@ -137,7 +117,7 @@ export async function replaceRollups(
     const changedBuckets = expandToBuckets(hours, seconds);
     for (const rollup of rollups) {
       if (isInRange(getRollupStart(rollup), changedBuckets))
-        rows.push([seriesId, level, ...encodeRollup(rollup, level)]);
+        rows.push(encodeRollup(rollup, level));
     }
   });
 
@@ -145,6 +125,6 @@ export async function replaceRollups(
   if (rows.length === 0) return;
   await db.execute(
     `INSERT INTO reading_rollups (series_id, level, runs, ${listIntegerColumns(QUANTITIES)})
-     ${formatValuesClause(rows)}`,
+     SELECT ${seriesId}, * FROM (${formatValuesClause(rows)})`,
   );
 }

@@ -1,4 +1,4 @@
-import { DAY_SECONDS } from "@/constants/time";
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { getSegmentPlots } from "@/database/readingPlots";
 import {
   createReadings,
@@ -74,13 +74,14 @@ describe("getSegmentPlots", () => {
     expect(rhLines.map((line) => line.length)).toEqual([1, 1, 1]);
   });
 
-  it("draws a flat series as one line from its first reading to its last", async () => {
+  it("draws a flat series as one line from its first hour to its last", async () => {
     const { rhLines } = await plotSeries(
       createReadings(repeatValue(45, 2880)),
       30,
     );
+    const lastHour = createAxis(30).to - HOUR_SECONDS;
     expect(rhLines.map((line) => [line[0].time, line.at(-1)?.time])).toEqual([
-      [START_TIME, getReadingTime(2879)],
+      [START_TIME, lastHour],
     ]);
   });
 

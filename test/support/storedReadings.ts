@@ -55,10 +55,9 @@ export async function assertRollupsMatchReadings(db: DatabaseHandle) {
   )) {
     const readings = await listStoredReadings(db, seriesId);
     const expectedRows = LEVEL_SECONDS.flatMap((seconds, level) =>
-      rollUpByBucket(readings, seconds, QUANTITIES).map((rollup) => [
-        level,
-        ...encodeRollup(rollup, level),
-      ]),
+      rollUpByBucket(readings, seconds, QUANTITIES).map((rollup) =>
+        encodeRollup(rollup, level),
+      ),
     );
     const storedRows = await db.execute(
       `SELECT level, runs, ${listIntegerColumns(QUANTITIES)} FROM reading_rollups

@@ -1,45 +1,31 @@
 import type { EpochSeconds } from "@/types/common.types";
-import type {
-  Excursion,
-  ExcursionSummary,
-  LimitSummary,
-  TimedValue,
-} from "@/types/history.types";
+import type { Excursion, TimedValue } from "@/types/history.types";
 import type { Limits, Metric, NewReading } from "@/types/reading.types";
 import {
-  hasQuantity,
   isGap,
   listGapsBetween,
+  listRunsWithQuantity,
 } from "@/utils/history/readingRuns";
-import { getUsableValue, type Rollup } from "@/utils/history/rollup";
+import {
+  getUsableValue,
+  type Rollup,
+  selectMax,
+  selectMin,
+} from "@/utils/history/rollup";
 import { getBreachedBound } from "@/utils/limits";
 
-const LONGEST_EXCURSION_COUNT = 5;
-
-type Bound = keyof Limits;
 type Timing = Pick<NewReading, "recordedAt" | "intervalSeconds">;
 
 /** Consecutive values beyond one bound, with no gap between them. */
 interface BreachPart {
-  bound: Bound;
+  bound: keyof Limits;
   first: Timing;
   last: Timing;
   durationSeconds: number;
   peak: TimedValue;
 }
 
-/** Returns the value further beyond `bound`, or the earlier of two equal values. */
-function selectPeak(
-  bound: Bound,
-  first: TimedValue,
-  second: TimedValue,
-): TimedValue {
-  if (first.value === second.value)
-    return second.time < first.time ? second : first;
-  const isSecondFurther =
-    bound === "max" ? second.value > first.value : second.value < first.value;
-  return isSecondFurther ? second : first;
-}
+export const PEAK_SELECTORS = { min: selectMin, max: selectMax };
 
 /** Takes one segment's readings and rollups in time order, and sorts their time into the band or an excursion. */
 export class LimitAccumulator {
@@ -74,10 +60,11 @@ export class LimitAccumulator {
   canAddRollup(rollup: Rollup): boolean {
     const [aggregate] = rollup.aggregates;
     if (!aggregate) return true;
-    const bound = getBreachedBound(aggregate.min, this.limits);
-    if (bound !== getBreachedBound(aggregate.max, this.limits)) return false;
+    const bound = getBreachedBound(aggregate.min.value, this.limits);
+    if (bound !== getBreachedBound(aggregate.max.value, this.limits))
+      return false;
     if (!bound) return true;
-    const runs = rollup.runs.filter((run) => hasQuantity(run, this.metric));
+    const runs = listRunsWithQuantity(rollup.runs, this.metric);
     return listGapsBetween(runs).length === 0;
   }
 
@@ -85,9 +72,9 @@ export class LimitAccumulator {
   addRollup(rollup: Rollup): void {
     const [aggregate] = rollup.aggregates;
     if (!aggregate) return;
-    const bound = getBreachedBound(aggregate.min, this.limits);
+    const bound = getBreachedBound(aggregate.min.value, this.limits);
     if (!bound) return this.addTimeWithin(aggregate.weightSeconds);
-    const runs = rollup.runs.filter((run) => hasQuantity(run, this.metric));
+    const runs = listRunsWithQuantity(rollup.runs, this.metric);
     const firstRun = runs[0];
     const lastRun = runs[runs.length - 1];
     this.addBreachPart({
@@ -101,10 +88,7 @@ export class LimitAccumulator {
         intervalSeconds: lastRun.intervalSeconds,
       },
       durationSeconds: aggregate.weightSeconds,
-      peak: {
-        time: bound === "max" ? aggregate.maxTime : aggregate.minTime,
-        value: aggregate[bound],
-      },
+      peak: aggregate[bound],
     });
   }
 
@@ -130,7 +114,7 @@ export class LimitAccumulator {
       const excursion = this.excursions[this.excursions.length - 1];
       excursion.to = to;
       excursion.durationSeconds += durationSeconds;
-      excursion.peak = selectPeak(bound, excursion.peak, peak);
+      excursion.peak = PEAK_SELECTORS[bound](excursion.peak, peak);
     } else {
       // A breached bound has a limit.
       const limit = this.limits[bound] as number;
@@ -145,45 +129,4 @@ export class LimitAccumulator {
     }
     this.previousPart = part;
   }
-}
-
-function summarizeExcursions(
-  bound: Bound,
-  excursions: Excursion[],
-): ExcursionSummary {
-  return {
-    excursionCount: excursions.length,
-    first: excursions[0],
-    last: excursions[excursions.length - 1],
-    longest: [...excursions]
-      .sort((first, second) => second.durationSeconds - first.durationSeconds)
-      .slice(0, LONGEST_EXCURSION_COUNT),
-    peak: excursions
-      .map((excursion) => excursion.peak)
-      .reduce((first, second) => selectPeak(bound, first, second)),
-  };
-}
-
-export function createLimitSummary(
-  accumulators: LimitAccumulator[],
-): LimitSummary {
-  const excursions = accumulators
-    .flatMap((accumulator) => accumulator.excursions)
-    .sort((first, second) => first.from - second.from);
-  const below = excursions.filter((excursion) => excursion.bound === "min");
-  const above = excursions.filter((excursion) => excursion.bound === "max");
-  const summary: LimitSummary = {
-    belowSeconds: below.reduce((sum, item) => sum + item.durationSeconds, 0),
-    withinSeconds: accumulators.reduce(
-      (sum, item) => sum + item.withinSeconds,
-      0,
-    ),
-    aboveSeconds: above.reduce((sum, item) => sum + item.durationSeconds, 0),
-    excursions: {},
-  };
-  if (below.length > 0)
-    summary.excursions.min = summarizeExcursions("min", below);
-  if (above.length > 0)
-    summary.excursions.max = summarizeExcursions("max", above);
-  return summary;
 }

@@ -1,16 +1,5 @@
 import type { TimeRange } from "@/types/common.types";
-import type { PlotLine, SegmentPlot, TimedValue } from "@/types/history.types";
-import type { NewReading, Quantity } from "@/types/reading.types";
-import {
-  hasQuantity,
-  isGap,
-  listGapsBetween,
-} from "@/utils/history/readingRuns";
-import {
-  getUsableValue,
-  mergeRollups,
-  type Rollup,
-} from "@/utils/history/rollup";
+import type { PlotLine, TimedValue } from "@/types/history.types";
 import { expandToBuckets, LEVEL_SECONDS } from "@/utils/history/rollupLevels";
 
 export const MAX_POINT_COUNT = 500;
@@ -27,16 +16,16 @@ export function choosePlotLevel(axis: TimeRange): number {
 function countBuckets(ranges: TimeRange[], bucketSeconds: number): number {
   return ranges.reduce((count, range) => {
     const { from, to } = expandToBuckets(range, bucketSeconds);
-    return count + (to - from) / bucketSeconds;
+    return count + Math.max(0, to - from) / bucketSeconds;
   }, 0);
 }
 
-/** Returns a multiple of `unitSeconds` that divides the ranges of one series into at most MAX_BUCKET_COUNT buckets. */
+/** Returns a length of whole rollups that divides the ranges of one series into at most MAX_BUCKET_COUNT buckets. */
 export function chooseBucketSeconds(
   axis: TimeRange,
   ranges: TimeRange[],
-  unitSeconds: number,
 ): number {
+  const unitSeconds = LEVEL_SECONDS[choosePlotLevel(axis)] ?? 1;
   const axisUnitCount = (axis.to - axis.from) / unitSeconds;
   // A range's partial first and last buckets can exceed the budget, so try fewer until they fit.
   for (let divisor = MAX_BUCKET_COUNT; divisor > 1; divisor--) {
@@ -47,68 +36,33 @@ export function chooseBucketSeconds(
   return Math.ceil(axisUnitCount) * unitSeconds;
 }
 
-function plotEveryValue(
-  readings: NewReading[],
-  quantity: Quantity,
-): PlotLine[] {
-  const lines: PlotLine[] = [];
-  let previous: NewReading | null = null;
-  for (const reading of readings) {
-    const value = getUsableValue(reading, quantity);
-    if (value === null) continue;
-    const time = reading.recordedAt;
-    if (
-      !previous ||
-      isGap(
-        time - previous.recordedAt,
-        previous.intervalSeconds,
-        reading.intervalSeconds,
-      )
-    )
-      lines.push([]);
-    lines[lines.length - 1].push({ time, value });
-    previous = reading;
-  }
-  return lines;
-}
-
-/** Plots each reading as a point. */
-export function plotReadings(
-  readings: NewReading[],
-  quantities: readonly Quantity[],
-): SegmentPlot["lines"] {
-  return Object.fromEntries(
-    quantities.map((quantity) => [
-      quantity,
-      plotEveryValue(readings, quantity),
-    ]),
-  );
-}
-
-function listExtremes(
-  buckets: Rollup[],
-  quantity: Quantity,
-  quantityIndex: number,
+/** Keeps each bucket's first minimum and last maximum, so a flat bucket keeps both its ends. */
+export function selectBucketExtremes(
+  points: TimedValue[],
+  bucketSeconds: number,
 ): TimedValue[] {
-  const points: TimedValue[] = [];
-  for (const { aggregates, runs } of buckets) {
-    const aggregate = aggregates[quantityIndex];
-    if (!aggregate) continue;
-    const min = { time: aggregate.minTime, value: aggregate.min };
-    const max = { time: aggregate.maxTime, value: aggregate.max };
-    if (min.value === max.value) {
-      // Both extremes are the first reading, so a flat line would stop short without the last.
-      const lastRun = runs.findLast((run) => hasQuantity(run, quantity));
-      points.push(min);
-      if (lastRun && lastRun.lastTime > min.time)
-        points.push({ ...min, time: lastRun.lastTime });
-    } else if (min.time <= max.time) points.push(min, max);
-    else points.push(max, min);
+  const extremes: TimedValue[] = [];
+  let index = 0;
+  while (index < points.length) {
+    const bucketEnd =
+      (Math.floor(points[index].time / bucketSeconds) + 1) * bucketSeconds;
+    let minIndex = index;
+    let maxIndex = index;
+    for (; index < points.length && points[index].time < bucketEnd; index++) {
+      if (points[index].value < points[minIndex].value) minIndex = index;
+      if (points[index].value >= points[maxIndex].value) maxIndex = index;
+    }
+    extremes.push(points[Math.min(minIndex, maxIndex)]);
+    if (minIndex !== maxIndex)
+      extremes.push(points[Math.max(minIndex, maxIndex)]);
   }
-  return points;
+  return extremes;
 }
 
-function splitAtGaps(points: TimedValue[], gaps: TimeRange[]): PlotLine[] {
+export function splitAtGaps(
+  points: TimedValue[],
+  gaps: TimeRange[],
+): PlotLine[] {
   const lines: PlotLine[] = [[], ...gaps.map(() => [])];
   let lineIndex = 0;
   for (const point of points) {
@@ -117,23 +71,4 @@ function splitAtGaps(points: TimedValue[], gaps: TimeRange[]): PlotLine[] {
     lines[lineIndex].push(point);
   }
   return lines.filter((line) => line.length > 0);
-}
-
-/** Plots the minimum and maximum of each bucket at their own times. `buckets` were built with `quantities`. */
-export function plotBuckets(
-  buckets: Rollup[],
-  quantities: readonly Quantity[],
-): SegmentPlot["lines"] {
-  const { runs } = mergeRollups(buckets, quantities);
-  return Object.fromEntries(
-    quantities.map((quantity, index) => {
-      const gaps = listGapsBetween(
-        runs.filter((run) => hasQuantity(run, quantity)),
-      );
-      return [
-        quantity,
-        splitAtGaps(listExtremes(buckets, quantity, index), gaps),
-      ];
-    }),
-  );
 }

@@ -36,7 +36,7 @@ export function isGap(
   return stepSeconds > MAX_INTERVALS_PER_STEP * longerInterval;
 }
 
-export function hasGapBetween(run: ReadingRun, nextRun: ReadingRun): boolean {
+function hasGapBetween(run: ReadingRun, nextRun: ReadingRun): boolean {
   const stepSeconds = nextRun.firstTime - run.lastTime;
   return isGap(stepSeconds, run.intervalSeconds, nextRun.intervalSeconds);
 }
@@ -56,12 +56,29 @@ export function appendRun(runs: ReadingRun[], run: ReadingRun): void {
   }
 }
 
-export function hasQuantity(run: ReadingRun, quantity: Quantity): boolean {
+function hasQuantity(run: ReadingRun, quantity: Quantity): boolean {
   return (run.quantityMask & QUANTITY_BITS[quantity]) !== 0;
 }
 
+export function listRunsWithQuantity(
+  runs: ReadingRun[],
+  quantity: Quantity,
+): ReadingRun[] {
+  return runs.filter((run) => hasQuantity(run, quantity));
+}
+
+/** Sums the intervals of the readings that have a value for `quantity`. */
+export function sumIntervals(runs: ReadingRun[], quantity: Quantity): number {
+  let totalSeconds = 0;
+  for (const run of runs) {
+    if (hasQuantity(run, quantity))
+      totalSeconds += run.readingCount * run.intervalSeconds;
+  }
+  return totalSeconds;
+}
+
 /** The end of the interval that the run's last reading stands for. */
-export function getRunEnd(run: ReadingRun): EpochSeconds {
+function getRunEnd(run: ReadingRun): EpochSeconds {
   return run.lastTime + run.intervalSeconds;
 }
 

@@ -25,8 +25,8 @@ export function summarizeRollups(
   aggregates.forEach((aggregate, index) => {
     if (!aggregate) return;
     statistics[quantities[index]] = {
-      min: { time: aggregate.minTime, value: aggregate.min },
-      max: { time: aggregate.maxTime, value: aggregate.max },
+      min: aggregate.min,
+      max: aggregate.max,
       mean: fromHundredths(aggregate.weightedSum / aggregate.weightSeconds),
       measuredSeconds: aggregate.weightSeconds,
     };

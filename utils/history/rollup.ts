@@ -1,7 +1,7 @@
 // A summary of consecutive readings. Merging two adjacent rollups equals summarizing all their
 // readings, so stored buckets and raw edges combine into exact figures for any range.
 import type { EpochSeconds } from "@/types/common.types";
-import type { ReadingCounts } from "@/types/history.types";
+import type { ReadingCounts, TimedValue } from "@/types/history.types";
 import type { NewReading, Quantity } from "@/types/reading.types";
 import {
   appendRun,
@@ -12,10 +12,8 @@ import { toHundredths } from "@/utils/units";
 import { getQuantityValue } from "@/utils/woodMoisture";
 
 export interface QuantityAggregate {
-  min: number;
-  minTime: EpochSeconds;
-  max: number;
-  maxTime: EpochSeconds;
+  min: TimedValue;
+  max: TimedValue;
   /** The sum of the readings' intervals. */
   weightSeconds: number;
   /** The sum of hundredths times interval: an integer, so the order of addition does not matter. */
@@ -48,22 +46,29 @@ export function getUsableValue(
   return getQuantityValue(reading, quantity);
 }
 
+/** Returns the lower value, or the earlier of two equal values. */
+export function selectMin(first: TimedValue, second: TimedValue): TimedValue {
+  if (first.value === second.value)
+    return second.time < first.time ? second : first;
+  return second.value < first.value ? second : first;
+}
+
+/** Returns the higher value, or the earlier of two equal values. */
+export function selectMax(first: TimedValue, second: TimedValue): TimedValue {
+  if (first.value === second.value)
+    return second.time < first.time ? second : first;
+  return second.value > first.value ? second : first;
+}
+
 function addAggregate(
   total: QuantityAggregate | null,
-  addend: QuantityAggregate,
+  { min, max, weightSeconds, weightedSum }: QuantityAggregate,
 ): QuantityAggregate {
-  if (!total) return { ...addend };
-  const { min, minTime, max, maxTime } = addend;
-  if (min < total.min || (min === total.min && minTime < total.minTime)) {
-    total.min = min;
-    total.minTime = minTime;
-  }
-  if (max > total.max || (max === total.max && maxTime < total.maxTime)) {
-    total.max = max;
-    total.maxTime = maxTime;
-  }
-  total.weightSeconds += addend.weightSeconds;
-  total.weightedSum += addend.weightedSum;
+  if (!total) return { min, max, weightSeconds, weightedSum };
+  total.min = selectMin(total.min, min);
+  total.max = selectMax(total.max, max);
+  total.weightSeconds += weightSeconds;
+  total.weightedSum += weightedSum;
   return total;
 }
 
@@ -78,11 +83,10 @@ function addReading(
     const value = getUsableValue(reading, quantities[index]);
     if (value === null) continue;
     quantityMask |= QUANTITY_BITS[quantities[index]];
+    const point = { time: recordedAt, value };
     rollup.aggregates[index] = addAggregate(rollup.aggregates[index], {
-      min: value,
-      minTime: recordedAt,
-      max: value,
-      maxTime: recordedAt,
+      min: point,
+      max: point,
       weightSeconds: intervalSeconds,
       weightedSum: toHundredths(value) * intervalSeconds,
     });
