@@ -64,11 +64,20 @@ function assertNoBreachesMerged(readings: StoredReading[], events: Breach[]) {
   }
 }
 
+/** Whether the downloaded history stops short of `time`, so that a recovery before it cannot be ruled out. */
+function isBeyondHistory(time: number, readings: StoredReading[]) {
+  return readings.every(
+    ({ recordedAt, intervalSeconds }) => recordedAt + intervalSeconds < time,
+  );
+}
+
 function assertNoBreachDoubled(
   model: SoakModel,
-  samples: Sample[],
+  readings: StoredReading[],
+  liveValues: Sample[],
   events: Breach[],
 ) {
+  const samples = [...readings, ...liveValues];
   events.slice(1).forEach((event, index) => {
     const previous = events[index];
     const description = `Events ${JSON.stringify(previous)} and ${JSON.stringify(event)}`;
@@ -81,6 +90,7 @@ function assertNoBreachDoubled(
       time <= event.occurredAt;
     const isSeparated =
       model.editTimes.some(isBetween) ||
+      isBeyondHistory(event.occurredAt, readings) ||
       samples.some(
         (sample) => isBetween(sample.recordedAt) && isRecovery(sample, event),
       );
@@ -103,5 +113,5 @@ export function assertBreaches(
   );
   assertNoBreachMissed(model, readings, events);
   assertNoBreachesMerged(readings, events);
-  assertNoBreachDoubled(model, [...readings, ...liveValues], events);
+  assertNoBreachDoubled(model, readings, liveValues, events);
 }
