@@ -13,6 +13,16 @@ export const test = baseTest.extend<{
   app: AppDriver;
   simulator: SimulatorPanelDriver;
 }>({
+  // A temporary profile on disk: SQLite is several times slower in the in-memory storage of the default context.
+  context: async ({ playwright, launchOptions }, runTest) => {
+    const context = await playwright.chromium.launchPersistentContext(
+      "",
+      launchOptions,
+    );
+    await runTest(context);
+    await context.close();
+  },
+  page: ({ context }, runTest) => runTest(context.pages()[0]),
   app: [
     async ({ context, page }, runTest) => {
       const problems: string[] = [];
