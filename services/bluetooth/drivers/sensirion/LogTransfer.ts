@@ -4,6 +4,7 @@ import {
   decodeDataFrame,
   decodeFrameNumber,
   decodeTransferHeader,
+  getSampleAgeMs,
   type TransferHeader,
 } from "@/services/bluetooth/drivers/sensirion/codec";
 import type { LogRecord } from "@/services/bluetooth/drivers/shared/BatchWriter";
@@ -40,9 +41,7 @@ export class LogTransfer {
   }
 
   getNominalTime(index: number): EpochSeconds {
-    const { newestSampleAgeMs, intervalMs } = this.header;
-    const ageMs =
-      newestSampleAgeMs + (this.sampleCount - 1 - index) * intervalMs;
+    const ageMs = getSampleAgeMs(this.header, index);
     return this.headerTime - Math.round(ageMs / 1000);
   }
 

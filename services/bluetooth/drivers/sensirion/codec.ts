@@ -150,6 +150,12 @@ export function decodeTransferHeader(frame: Uint8Array): TransferHeader {
   };
 }
 
+/** By the nominal interval. Index 0 is the oldest sample of the transfer. */
+export function getSampleAgeMs(header: TransferHeader, index: number): number {
+  const newerCount = header.sampleCount - 1 - index;
+  return header.newestSampleAgeMs + newerCount * header.intervalMs;
+}
+
 /** At most `maxCount` samples, since the last frame's zero padding would decode as -45 °C. */
 export function decodeDataFrame(
   frame: Uint8Array,
