@@ -9,16 +9,15 @@ import { Screen } from "@/components/shared/Screen";
 import { useLocationDetail } from "@/hooks/useLocationQueries";
 import type { Location } from "@/types/location.types";
 import type { ScreenProps } from "@/types/routes.types";
-import { joinMetadata } from "@/utils/valueFormat";
 
-const FLOORING_TEXTS = { strip: "Strip flooring", plank: "Plank flooring" };
-const SUBFLOOR_TEXTS = { wood: "Wood subfloor", concrete: "Concrete subfloor" };
+const FLOORING_NOUNS = { strip: "Strip floor", plank: "Plank floor" };
 
-function describeFloor({ flooringType, subfloorMaterial }: Location): string {
-  return joinMetadata(
-    flooringType && FLOORING_TEXTS[flooringType],
-    subfloorMaterial && SUBFLOOR_TEXTS[subfloorMaterial],
-  );
+function describeFloor({
+  flooringType,
+  subfloorMaterial,
+}: Location): string | undefined {
+  const noun = flooringType ? FLOORING_NOUNS[flooringType] : undefined;
+  return subfloorMaterial ? `${noun ?? "Floor"} on ${subfloorMaterial}` : noun;
 }
 
 export function LocationDetailScreen({

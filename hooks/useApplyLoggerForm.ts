@@ -24,14 +24,12 @@ export function useApplyLoggerForm(
   // Leaving the screen discards an interval that has not been written yet.
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function writeInterval(intervalMinutes: number): Promise<void> {
-    abortControllerRef.current = new AbortController();
+  async function writeInterval(
+    intervalMinutes: number,
+    signal: AbortSignal,
+  ): Promise<void> {
     try {
-      await loggers.changeInterval(
-        loggerId,
-        intervalMinutes,
-        abortControllerRef.current.signal,
-      );
+      await loggers.changeInterval(loggerId, intervalMinutes, signal);
     } catch (error) {
       form.discardIntervalEdit();
       const outcome = form.hasSettingsChanges
@@ -46,6 +44,8 @@ export function useApplyLoggerForm(
   }
 
   const command = useCommand(async (moveTime: EpochSeconds | undefined) => {
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     setAppliedAt(null);
     if (form.hasSettingsChanges)
       await loggers.saveSettings(loggerId, {
@@ -54,7 +54,7 @@ export function useApplyLoggerForm(
         thresholdChanges: form.thresholdsForm.changes,
       });
     if (form.newIntervalMinutes !== null)
-      await writeInterval(form.newIntervalMinutes);
+      await writeInterval(form.newIntervalMinutes, signal);
     setAppliedAt(getEpochSeconds(clock));
     device.playHaptic("success");
   });

@@ -95,8 +95,11 @@ export class LoggerService {
     const { database, clock, links } = this.dependencies;
     const logger = await database.read((db) => getLogger(db, loggerId));
     if (logger.intervalMinutes === intervalMinutes) return;
-    if (logger.intervalChangeErasesLog)
+    if (logger.intervalChangeErasesLog) {
       await this.downloadBeforeErase(loggerId);
+      // A long download misses the records that were logged while it ran.
+      await this.downloadBeforeErase(loggerId);
+    }
     await links.runWithLink(loggerId, { signal }, (link) =>
       link.writeInterval(intervalMinutes),
     );

@@ -1,13 +1,15 @@
 // Projects a logger's memory use from what it last reported, so that it is known while out of range.
 import { isSameYear } from "date-fns/isSameYear";
 
-import { MINUTE_SECONDS } from "@/constants/time";
+import { DAY_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import type { EpochSeconds } from "@/types/common.types";
 import type { Logger, RecordBacklog } from "@/types/logger.types";
-import { formatTime } from "@/utils/timeFormat";
+import { formatDuration, formatTime } from "@/utils/timeFormat";
 
 const NEARLY_FULL_FRACTION = 0.8;
 const LOW_BATTERY_PCT = 20;
+// A date further away than a battery lasts would be false precision.
+const TWO_YEARS_SECONDS = 730 * DAY_SECONDS;
 
 export type LoggerWarning =
   "memoryFull" | "memoryNearlyFull" | "loggingOff" | "batteryLow";
@@ -95,8 +97,22 @@ export function formatMemoryDuration(
   const freeCount = logger.recordCapacity - pendingCount;
   if (freeCount === 0) return null;
   const fullAt = now + freeCount * intervalMinutes * MINUTE_SECONDS;
+  if (fullAt - now > TWO_YEARS_SECONDS) return "over 2 years";
   const isCurrentYear = isSameYear(fullAt * 1000, now * 1000);
   return `until about ${formatTime(fullAt, isCurrentYear ? "d MMMM" : "d MMMM yyyy")}`;
+}
+
+/** How long the memory lasts or, when that is unknown or already reached, the span that it holds. */
+export function describeMemory(
+  logger: Logger,
+  now: EpochSeconds,
+  intervalMinutes: number | null,
+): string | undefined {
+  if (!logger.recordCapacity || !intervalMinutes) return undefined;
+  const duration = formatMemoryDuration(logger, now, intervalMinutes);
+  if (duration) return `Memory lasts ${duration}`;
+  const spanSeconds = logger.recordCapacity * intervalMinutes * MINUTE_SECONDS;
+  return `Memory holds ${spanSeconds > TWO_YEARS_SECONDS ? "over 2 years" : formatDuration(spanSeconds)} of readings`;
 }
 
 /** Conditions under which readings are, or soon will be, lost. Most urgent first. */

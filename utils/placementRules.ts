@@ -11,18 +11,15 @@ export function isOpenPlacement(span: TimeRange): boolean {
   return span.to === MAX_TIME;
 }
 
-/** "since its oldest record" or "from 3 Mar, 09:00 to 5 Mar, 17:00". */
+/** "since 3 Mar, 09:00", "until 5 Mar, 17:00" or "from 3 Mar, 09:00 to 5 Mar, 17:00". */
 export function formatPlacementSpan(
   span: TimeRange,
   now: EpochSeconds,
 ): string {
-  const start =
-    span.from === MIN_TIME
-      ? "its oldest record"
-      : formatDateTime(span.from, now);
-  return isOpenPlacement(span)
-    ? `since ${start}`
-    : `from ${start} to ${formatDateTime(span.to, now)}`;
+  const start = span.from === MIN_TIME ? null : formatDateTime(span.from, now);
+  if (isOpenPlacement(span)) return `since ${start ?? "its oldest record"}`;
+  const end = formatDateTime(span.to, now);
+  return start ? `from ${start} to ${end}` : `until ${end}`;
 }
 
 function describeOverlap(placement: NamedPlacement, now: EpochSeconds): string {

@@ -1,23 +1,25 @@
+import Plus from "lucide-react-native/icons/plus";
 import { Fragment, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { PanelLogger } from "@/components/locations/PanelLogger";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
-import type { Sensor, SubfloorMaterial } from "@/types/location.types";
+import { TextButton } from "@/components/shared/TextButton";
+import type { Sensor } from "@/types/location.types";
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 interface CombinedViewProps {
   sensors: Sensor[];
-  subfloorMaterial: SubfloorMaterial | null;
+  onAddLogger(): void;
 }
 
 interface PanelProps extends CombinedViewProps {
   title: "Ambient" | "In-floor";
 }
 
-function Panel({ title, sensors, subfloorMaterial }: PanelProps): ReactNode {
+function Panel({ title, sensors, onAddLogger }: PanelProps): ReactNode {
   const loggerIds = [
     ...new Set(sensors.map(({ segment }) => segment.loggerId)),
   ];
@@ -27,10 +29,12 @@ function Panel({ title, sensors, subfloorMaterial }: PanelProps): ReactNode {
         {title}
       </AppText>
       {loggerIds.length === 0 && (
-        <AppText variant="caption" color="muted">
-          No {title.toLowerCase()} logger here yet. Add one to compare the room
-          with the floor.
-        </AppText>
+        <View className="grow items-start justify-between">
+          <AppText variant="caption" color="muted">
+            No {title.toLowerCase()} logger here yet.
+          </AppText>
+          <TextButton label="Add one" icon={Plus} onPress={onAddLogger} />
+        </View>
       )}
       {loggerIds.map((loggerId, index) => (
         <Fragment key={loggerId}>
@@ -39,7 +43,7 @@ function Panel({ title, sensors, subfloorMaterial }: PanelProps): ReactNode {
             storedSensors={sensors.filter(
               ({ segment }) => segment.loggerId === loggerId,
             )}
-            subfloorMaterial={subfloorMaterial}
+
             showsName={loggerIds.length > 1}
           />
         </Fragment>
@@ -51,7 +55,7 @@ function Panel({ title, sensors, subfloorMaterial }: PanelProps): ReactNode {
 /** The ambient and in-floor panels: side by side, or stacked at large text sizes. */
 export function CombinedView({
   sensors,
-  subfloorMaterial,
+  onAddLogger,
 }: CombinedViewProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const isSideBySide = fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
@@ -61,19 +65,19 @@ export function CombinedView({
       <View className={columnClass}>
         <Panel
           title="Ambient"
+          onAddLogger={onAddLogger}
           sensors={sensors.filter(
             ({ segment }) => segment.channel === "ambient",
           )}
-          subfloorMaterial={subfloorMaterial}
         />
       </View>
       <View className={columnClass}>
         <Panel
           title="In-floor"
+          onAddLogger={onAddLogger}
           sensors={sensors.filter(
             ({ segment }) => segment.channel !== "ambient",
           )}
-          subfloorMaterial={subfloorMaterial}
         />
       </View>
     </View>

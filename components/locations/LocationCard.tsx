@@ -36,7 +36,7 @@ const STATUS_PILLS: Record<LocationStatus, Pill> = {
   noReadings: { label: "No readings", tone: "neutral" },
   outOfRange: { label: "Out of range", tone: "danger" },
   notRecent: { label: "Not recent", tone: "neutral" },
-  noThresholds: { label: "No limits set", tone: "neutral" },
+  noThresholds: { label: "No limits", tone: "neutral" },
   missingValue: { label: "Check sensor", tone: "caution" },
   inRange: { label: "In range", tone: "good" },
 };

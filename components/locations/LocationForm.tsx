@@ -60,7 +60,9 @@ export function LocationForm({
         <FloorSection fields={fields} onChange={changeFields} />
         {children}
       </ScrollBody>
-      <ActionBar errorMessage={saveCommand.errorMessage}>
+      <ActionBar
+        errorMessage={nameError ?? notesError ?? saveCommand.errorMessage}
+      >
         <Button
           label="Save"
           isBusy={saveCommand.isRunning || isExiting}

@@ -8,8 +8,9 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 
 import { AcclimationCard } from "@/components/locations/AcclimationCard";
-import { AlertBanner } from "@/components/locations/AlertBanner";
+import { AlertBanners } from "@/components/locations/AlertBanners";
 import { CombinedView } from "@/components/locations/CombinedView";
+import { EstimatesCard } from "@/components/locations/EstimatesCard";
 import { PastLoggers } from "@/components/locations/PastLoggers";
 import { LoggerRow } from "@/components/loggers/LoggerRow";
 import { RadioBanner } from "@/components/loggers/RadioBanner";
@@ -78,15 +79,19 @@ export function LocationOverview({
   return (
     <>
       <ScrollBody>
-        <AlertBanner detail={detail} />
+        <AlertBanners detail={detail} />
         {loggers.length > 0 ? (
           <>
             <RadioBanner loggerIds={loggerIds} />
             <CombinedView
               sensors={sensors}
-              subfloorMaterial={location.subfloorMaterial}
+              onAddLogger={addLoggerProps.onPress}
             />
             <HistoryTiles scope={scope} sensors={sensors} />
+            <EstimatesCard
+              sensors={sensors}
+              subfloorMaterial={location.subfloorMaterial}
+            />
             <AcclimationCard location={location} />
             <SectionTitle
               title="Loggers"

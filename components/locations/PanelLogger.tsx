@@ -11,7 +11,7 @@ import { MINUTE_SECONDS } from "@/constants/time";
 import { useLiveSensors } from "@/hooks/useLiveSensors";
 import { useNow } from "@/hooks/useNow";
 import type { EpochSeconds } from "@/types/common.types";
-import type { Sensor, SubfloorMaterial } from "@/types/location.types";
+import type { Sensor } from "@/types/location.types";
 import { formatAge, formatTime } from "@/utils/timeFormat";
 
 /** Uses the oldest reading, so that no value looks newer than it is. */
@@ -25,14 +25,12 @@ function formatReadingTime(sensors: Sensor[], now: EpochSeconds): string {
 interface PanelLoggerProps {
   /** One or more sensors of the same logger. */
   storedSensors: Sensor[];
-  subfloorMaterial: SubfloorMaterial | null;
   showsName: boolean;
 }
 
 /** One logger's values in a panel of the combined view. Opens Live. */
 export function PanelLogger({
   storedSensors,
-  subfloorMaterial,
   showsName,
 }: PanelLoggerProps): ReactNode {
   const navigation = useNavigation();
@@ -60,7 +58,7 @@ export function PanelLogger({
         <SensorValues
           key={sensor.segment.seriesId}
           sensor={sensor}
-          subfloorMaterial={subfloorMaterial}
+
           now={now}
         />
       ))}

@@ -7,53 +7,22 @@ import {
 } from "@/components/locations/sensorAppearance";
 import { AppText } from "@/components/shared/AppText";
 import { ColorDot } from "@/components/shared/ColorDot";
-import { CHANNEL_LABELS, QUANTITY_LABELS } from "@/constants/channels";
+import { CHANNEL_LABELS } from "@/constants/channels";
 import { usePreference } from "@/hooks/usePreference";
 import type { EpochSeconds } from "@/types/common.types";
-import type { Sensor, SubfloorMaterial } from "@/types/location.types";
-import type { Measurement, Quantity } from "@/types/reading.types";
+import type { Sensor } from "@/types/location.types";
 import { appendBreachMark } from "@/utils/breachMark";
 import { getSensorBreach } from "@/utils/locationStatus";
-import { hasWoodMoisture } from "@/utils/subfloor";
-import { formatNumber, formatValue } from "@/utils/valueFormat";
-import { getQuantityValue } from "@/utils/woodMoisture";
+import { formatNumber } from "@/utils/valueFormat";
 
 const QUALITY_LABELS = { suspect: "Suspect RH", errorCode: "Sensor error" };
 
-interface EstimateLineProps {
-  measurement: Measurement;
-  quantity: Quantity;
-}
-
-function EstimateLine({ measurement, quantity }: EstimateLineProps): ReactNode {
-  const tempUnit = usePreference("tempUnit");
-  return (
-    <View className="max-w-44 flex-row flex-wrap justify-between gap-x-1">
-      <AppText variant="caption" color="muted">
-        {QUANTITY_LABELS[quantity]}
-      </AppText>
-      <AppText variant="caption" isNumeric>
-        {formatValue(
-          getQuantityValue(measurement, quantity),
-          quantity,
-          tempUnit,
-        )}
-      </AppText>
-    </View>
-  );
-}
-
 interface SensorValuesProps {
   sensor: Sensor;
-  subfloorMaterial: SubfloorMaterial | null;
   now: EpochSeconds;
 }
 
-export function SensorValues({
-  sensor,
-  subfloorMaterial,
-  now,
-}: SensorValuesProps): ReactNode {
+export function SensorValues({ sensor, now }: SensorValuesProps): ReactNode {
   const tempUnit = usePreference("tempUnit");
   const {
     reading,
@@ -62,7 +31,7 @@ export function SensorValues({
   const rhBreach = getSensorBreach(sensor, "rh");
   return (
     <View testID={`sensor-${channel}`}>
-      <View className="flex-row flex-wrap items-center gap-x-1.5">
+      <View className="flex-row flex-wrap items-center gap-x-1">
         <ColorDot color={channel} />
         <AppText variant="caption" color="muted">
           {channel === "ambient" ? "Room" : CHANNEL_LABELS[channel]}
@@ -77,7 +46,7 @@ export function SensorValues({
           {formatSensorValue(sensor, "tempC", tempUnit)}
         </AppText>
       </View>
-      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+      <View className="flex-row flex-wrap items-baseline gap-x-1">
         <AppText
           testID="sensor-rh"
           variant="value"
@@ -86,22 +55,18 @@ export function SensorValues({
         >
           {formatNumber(reading?.rh ?? null, "rh", tempUnit)}
         </AppText>
-        <AppText weight="semibold" color={rhBreach ? "danger" : "muted"}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color={rhBreach ? "danger" : "muted"}
+        >
           {appendBreachMark("% RH", rhBreach)}
         </AppText>
       </View>
-      {reading && (
-        <>
-          {reading.quality !== "ok" && (
-            <AppText variant="caption" weight="semibold" color="caution">
-              {QUALITY_LABELS[reading.quality]}
-            </AppText>
-          )}
-          {hasWoodMoisture(channel, subfloorMaterial) && (
-            <EstimateLine measurement={reading} quantity="woodMoisture" />
-          )}
-          <EstimateLine measurement={reading} quantity="dewPointC" />
-        </>
+      {reading && reading.quality !== "ok" && (
+        <AppText variant="caption" weight="semibold" color="caution">
+          {QUALITY_LABELS[reading.quality]}
+        </AppText>
       )}
     </View>
   );

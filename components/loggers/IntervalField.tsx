@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { SelectField } from "@/components/shared/SelectField";
 import { useNow } from "@/hooks/useNow";
 import type { Logger } from "@/types/logger.types";
-import { formatMemoryDuration } from "@/utils/loggerMemory";
+import { describeMemory } from "@/utils/loggerMemory";
 import { formatInterval } from "@/utils/timeFormat";
 
 interface IntervalFieldProps {
@@ -18,14 +18,11 @@ export function IntervalField({
   onSelect,
 }: IntervalFieldProps): ReactNode {
   const now = useNow();
-  const options = logger.supportedIntervalMinutes.map((minutes) => {
-    const duration = formatMemoryDuration(logger, now, minutes);
-    return {
-      value: minutes,
-      label: formatInterval(minutes),
-      description: duration ? `Memory lasts ${duration}` : undefined,
-    };
-  });
+  const options = logger.supportedIntervalMinutes.map((minutes) => ({
+    value: minutes,
+    label: formatInterval(minutes),
+    description: describeMemory(logger, now, minutes),
+  }));
   return (
     <SelectField
       label="Recording interval"

@@ -49,7 +49,7 @@ export function LoggerActions({ logger }: { logger: Logger }): ReactNode {
         metadata={joinMetadata(
           lastDownloadAt === null
             ? "Never downloaded"
-            : `Last ${formatDateTime(lastDownloadAt, now)}`,
+            : `Last download ${formatDateTime(lastDownloadAt, now)}`,
           pendingCount > 0 &&
             `about ${formatCount(pendingCount, "record")} waiting`,
         )}

@@ -10,8 +10,8 @@ import { ReadingsStrip } from "@/components/shared/ReadingsStrip";
 import { useNow } from "@/hooks/useNow";
 import type { Logger } from "@/types/logger.types";
 import {
+  describeMemory,
   estimateMemoryUsedPct,
-  formatMemoryDuration,
   listLoggerWarnings,
 } from "@/utils/loggerMemory";
 import { formatAge } from "@/utils/timeFormat";
@@ -21,11 +21,11 @@ function formatPercent(percent: number | null): string {
   return percent === null ? MISSING_VALUE_TEXT : `${percent} %`;
 }
 
-/** The logger's warnings, above its battery, memory and last download. */
+/** The logger's warnings, above its battery, memory and connection state. */
 export function LoggerStatusCard({ logger }: { logger: Logger }): ReactNode {
   const now = useNow();
-  const { batteryPct, lastDownloadAt, capabilitiesReadAt } = logger;
-  const memoryDuration = formatMemoryDuration(logger, now);
+  const { batteryPct, intervalMinutes, capabilitiesReadAt } = logger;
+  const memoryText = describeMemory(logger, now, intervalMinutes);
   return (
     <>
       {listLoggerWarnings(logger, now).map((warning) => {
@@ -44,29 +44,20 @@ export function LoggerStatusCard({ logger }: { logger: Logger }): ReactNode {
           cells={[
             { label: "Battery", value: formatPercent(batteryPct) },
             {
-              label: "Memory",
+              label: "Memory used",
               value: formatPercent(estimateMemoryUsedPct(logger, now)),
-            },
-            {
-              label: "Download",
-              value:
-                lastDownloadAt === null
-                  ? "Never"
-                  : formatAge(lastDownloadAt, now),
             },
           ]}
         />
         <View className="flex-row items-center gap-2">
-          <AppText variant="caption" color="muted" className="flex-1">
-            Checked {formatAge(capabilitiesReadAt, now)}
-          </AppText>
+          <View className="flex-1">
+            {!!memoryText && <AppText variant="caption">{memoryText}</AppText>}
+            <AppText variant="caption" color="muted">
+              Checked {formatAge(capabilitiesReadAt, now)}
+            </AppText>
+          </View>
           <ConnectionPill loggerId={logger.id} />
         </View>
-        {memoryDuration !== null && (
-          <AppText variant="caption" className="-mt-2.5">
-            Memory lasts {memoryDuration}
-          </AppText>
-        )}
       </Card>
     </>
   );

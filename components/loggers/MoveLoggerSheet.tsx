@@ -10,7 +10,6 @@ import { useNow } from "@/hooks/useNow";
 import type { EpochSeconds } from "@/types/common.types";
 import type { NamedPlacement } from "@/types/location.types";
 import {
-  formatPlacementSpan,
   getEarliestMoveTime,
   isOpenPlacement,
   validateMoveTime,
@@ -20,11 +19,9 @@ type MoveTimeChoice = "now" | "typed" | "earliest";
 
 function listMoveTimeOptions(
   lastPlacement: NamedPlacement | undefined,
-  now: EpochSeconds,
 ): Option<MoveTimeChoice>[] {
   const options: Option<MoveTimeChoice>[] = [
     { value: "now", label: "From now" },
-    { value: "typed", label: "From an earlier time" },
   ];
   if (!lastPlacement) {
     options.push({
@@ -36,10 +33,10 @@ function listMoveTimeOptions(
     options.push({
       value: "earliest",
       label: `It was never at ${lastPlacement.locationName}`,
-      description: `Takes along its readings ${formatPlacementSpan(lastPlacement, now)}.`,
+      description: "All its readings from this stay leave that location.",
     });
   }
-  return options;
+  return [...options, { value: "typed", label: "From an earlier time" }];
 }
 
 interface MoveLoggerSheetProps {
@@ -85,7 +82,7 @@ export function MoveLoggerSheet({
       onClose={onClose}
     >
       <View role="radiogroup">
-        {listMoveTimeOptions(lastPlacement, now).map(({ value, ...texts }) => (
+        {listMoveTimeOptions(lastPlacement).map(({ value, ...texts }) => (
           <OptionRow
             key={value}
             {...texts}

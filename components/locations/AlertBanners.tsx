@@ -9,8 +9,12 @@ import { usePreference } from "@/hooks/usePreference";
 import { describeOpenAlert } from "@/utils/alerts/openAlertText";
 import { formatCount } from "@/utils/valueFormat";
 
-/** One banner for the location's open breaches or, without any, for its unacknowledged alerts. */
-export function AlertBanner({ detail }: { detail: LocationDetail }): ReactNode {
+/** The location's open breaches, and a way to its unacknowledged alerts. */
+export function AlertBanners({
+  detail,
+}: {
+  detail: LocationDetail;
+}): ReactNode {
   const { location, openAlerts, unacknowledgedCount } = detail;
   const navigation = useNavigation();
   const now = useNow();
@@ -19,20 +23,23 @@ export function AlertBanner({ detail }: { detail: LocationDetail }): ReactNode {
     label: "View",
     onPress: () => navigation.navigate("Alerts", { locationId: location.id }),
   };
+  const breachLines = openAlerts.map((alert) =>
+    describeOpenAlert(alert, now, tempUnit),
+  );
 
-  if (openAlerts.length > 0) {
-    const lines = openAlerts.map((alert) =>
-      describeOpenAlert(alert, now, tempUnit),
-    );
-    return <Banner tone="danger" message={lines.join("\n")} action={action} />;
-  }
-  if (unacknowledgedCount === 0) return null;
   return (
-    <Banner
-      tone="caution"
-      icon={Bell}
-      message={formatCount(unacknowledgedCount, "new alert")}
-      action={action}
-    />
+    <>
+      {breachLines.length > 0 && (
+        <Banner tone="danger" message={breachLines.join("\n")} />
+      )}
+      {unacknowledgedCount > 0 && (
+        <Banner
+          tone="caution"
+          icon={Bell}
+          message={formatCount(unacknowledgedCount, "new alert")}
+          action={action}
+        />
+      )}
+    </>
   );
 }
