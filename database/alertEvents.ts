@@ -108,9 +108,10 @@ function createFilterCondition({
     acknowledged
       ? isNotNull(alertEvents.acknowledgedAt)
       : isNull(alertEvents.acknowledgedAt),
+    // With "=", SQLite would start at the placement and sort all of its alerts for every page.
     locationId === undefined
       ? undefined
-      : eq(placements.locationId, locationId),
+      : sql`${placements.locationId} IS ${locationId}`,
   );
 }
 

@@ -56,11 +56,11 @@ export function AlertCard({ alert, action }: AlertCardProps): ReactNode {
           { label: "Peak", value: formatValue(alert.peak, metric, tempUnit) },
         ]}
       />
-      <View className="-my-2.5 min-h-11 flex-row flex-wrap items-center justify-end gap-x-3">
+      <View className="-my-1.5 flex-row flex-wrap items-center justify-end gap-x-3">
         <AppText
           variant="caption"
           color="muted"
-          className="shrink grow basis-28 py-1"
+          className="shrink grow basis-36 py-1"
         >
           {detail}
         </AppText>

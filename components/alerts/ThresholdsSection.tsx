@@ -42,7 +42,7 @@ function ChannelCard({
 
   return (
     <Card>
-      <View className="-my-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="-my-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
         <AppText role="heading" variant="label" color="muted">
           {CHANNEL_LABELS[displayChannel]} thresholds
         </AppText>

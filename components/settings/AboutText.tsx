@@ -13,8 +13,8 @@ export function AboutText(): ReactNode {
         Stillgrain {device.appVersion}
       </AppText>
       <AppText variant="caption" color="muted" className="text-center">
-        Your data stays on this phone unless you send it.{"\n"}There are no
-        accounts and no analytics.
+        Nothing leaves this phone until you send it.{"\n"}There are no accounts
+        and no analytics.
       </AppText>
     </View>
   );

@@ -23,7 +23,7 @@ test("an open breach with a recent reading is ongoing", async () => {
   expect(await getStatus(await createOpenBreach(), getTime("09:50"))).toEqual({
     state: "ongoing",
     label: "Ongoing",
-    detail: "At least 45 min · last reading 5 min ago",
+    detail: "At least 45 min\nLast reading 5 min ago",
   });
 });
 
@@ -33,7 +33,7 @@ test("an open breach without a reading for days is unconfirmed", async () => {
   ).toEqual({
     state: "unconfirmed",
     label: "No update",
-    detail: "At least 45 min · last reading 7 days ago",
+    detail: "At least 45 min\nLast reading 7 days ago",
   });
 });
 

@@ -25,7 +25,7 @@ function getOpenStatus(alert: AlertEvent, now: EpochSeconds): AlertStatus {
   const detail =
     durationSeconds < MINUTE_SECONDS
       ? `Last reading ${age}`
-      : `At least ${formatDuration(durationSeconds)} · last reading ${age}`;
+      : `At least ${formatDuration(durationSeconds)}\nLast reading ${age}`;
   return isUnconfirmedAt(alert, now)
     ? { state: "unconfirmed", label: "No update", detail }
     : { state: "ongoing", label: "Ongoing", detail };
