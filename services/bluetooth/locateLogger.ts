@@ -1,4 +1,5 @@
 // A Bluetooth id is only a hint: iOS assigns its own, and it differs on every phone.
+import { hasErrorCode } from "@/services/bluetooth/drivers/shared/errorHandling";
 import { FrameQueue } from "@/services/bluetooth/FrameQueue";
 import {
   type LinkRequest,
@@ -7,14 +8,10 @@ import {
 } from "@/services/bluetooth/openLink";
 import { scanForLoggers } from "@/services/bluetooth/scanForLoggers";
 import type { DiscoveredLogger } from "@/types/transport.types";
-import { LoggerError, type LoggerErrorCode } from "@/utils/loggerError";
+import { LoggerError } from "@/utils/loggerError";
 
 // Two advertising periods of the slowest supported logger.
 const SCAN_TIMEOUT_MS = 12_000;
-
-function hasErrorCode(error: unknown, codes: LoggerErrorCode[]): boolean {
-  return error instanceof LoggerError && codes.includes(error.code);
-}
 
 function isCandidate(
   { driver, address }: LinkRequest,
@@ -33,7 +30,11 @@ async function tryOpenLink(
   try {
     return await openLink(request, bluetoothId);
   } catch (error) {
-    if (hasErrorCode(error, ["outOfRange", "unsupportedDevice"])) return null;
+    if (
+      hasErrorCode(error, "outOfRange") ||
+      hasErrorCode(error, "unsupportedDevice")
+    )
+      return null;
     throw error;
   }
 }
@@ -60,7 +61,7 @@ async function scanForSerial(request: LinkRequest): Promise<OpenedLink> {
       if (opened) return opened;
     }
   } catch (error) {
-    if (!hasErrorCode(error, ["timeout"])) throw error;
+    if (!hasErrorCode(error, "timeout")) throw error;
     throw new LoggerError(
       "outOfRange",
       `No device with serial ${address.serial} found within ${SCAN_TIMEOUT_MS} ms`,
@@ -79,8 +80,7 @@ export async function locateLogger(request: LinkRequest): Promise<OpenedLink> {
     return await openLink(request, bluetoothId);
   } catch (error) {
     // A provisional serial cannot be verified, so no other device may stand in for it.
-    if (isSerialProvisional || !hasErrorCode(error, ["outOfRange"]))
-      throw error;
+    if (isSerialProvisional || !hasErrorCode(error, "outOfRange")) throw error;
     return scanForSerial(request);
   }
 }

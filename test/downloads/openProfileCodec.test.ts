@@ -1,6 +1,7 @@
 // The byte strings are the examples in docs/open-profile.md.
 import fc from "fast-check";
 
+import { parseHex } from "@/dev/simulator/byteEncoding";
 import { formatHex } from "@/services/bluetooth/bytes";
 import {
   decodeAdvertisement,
@@ -21,11 +22,6 @@ const EXAMPLE_MEASUREMENTS = [
   { channel: "floor", tempC: 21.5, rh: 45.25 },
   { channel: "subfloor", tempC: -0.5, rh: 104 },
 ];
-
-// Buffer.from() returns a view into a shared pool, so this also exercises a non-zero byteOffset.
-function parseHex(hex: string) {
-  return Buffer.from(hex.replaceAll(" ", ""), "hex");
-}
 
 function decodeServiceData(bytes: Uint8Array) {
   return decodeAdvertisement({

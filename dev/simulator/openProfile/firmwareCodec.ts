@@ -1,5 +1,10 @@
 // The firmware's side of docs/open-profile.md.
 import { MINUTE_SECONDS } from "@/constants/time";
+import {
+  encodeSaturated16,
+  encodeUint16,
+  encodeUint32,
+} from "@/dev/simulator/byteEncoding";
 import type { SimulatedMeasurement } from "@/dev/simulator/climate";
 import type { SimulatedRecord } from "@/dev/simulator/SimulatedLog";
 import type { LogStatus } from "@/services/bluetooth/drivers/openProfile/codec";
@@ -8,18 +13,6 @@ import {
   INTERVAL_MINUTES_BY_CODE,
 } from "@/services/bluetooth/drivers/openProfile/profile";
 import { toHundredths } from "@/utils/units";
-
-function encodeUint16(value: number): number[] {
-  return [value & 0xff, (value >> 8) & 0xff];
-}
-
-function encodeUint32(value: number): number[] {
-  return [...encodeUint16(value), ...encodeUint16(value >>> 16)];
-}
-
-function encodeHundredths(value: number, min: number, max: number): number[] {
-  return encodeUint16(Math.min(max, Math.max(min, toHundredths(value))));
-}
 
 export function encodeIdentity(
   modelCode: number,
@@ -32,8 +25,8 @@ export function encodeMeasurements(
   measurements: SimulatedMeasurement[],
 ): number[] {
   return measurements.flatMap(({ tempC, rh }) => [
-    ...encodeHundredths(tempC, -0x7fff, 0x7fff),
-    ...encodeHundredths(rh, 0, 0xfffe),
+    ...encodeSaturated16(toHundredths(tempC), -0x7fff, 0x7fff),
+    ...encodeSaturated16(toHundredths(rh), 0, 0xfffe),
   ]);
 }
 

@@ -11,6 +11,7 @@ import {
   CHARACTERISTICS,
   INTERVAL_MINUTES_BY_CODE,
 } from "@/services/bluetooth/drivers/openProfile/profile";
+import { assertIntervalApplied } from "@/services/bluetooth/drivers/shared/errorHandling";
 import type {
   DriverContext,
   LoggerClock,
@@ -70,13 +71,7 @@ export async function writeInterval(
     Uint8Array.of(code),
     "withResponse",
   );
-  const actualMinutes = await readIntervalMinutes(connection);
-  if (actualMinutes !== minutes) {
-    throw new LoggerError(
-      "writeRejected",
-      `Interval reads back as ${actualMinutes} min; expected ${minutes}`,
-    );
-  }
+  assertIntervalApplied(await readIntervalMinutes(connection), minutes);
 }
 
 export function createLoggerClock({
