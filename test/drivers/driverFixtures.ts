@@ -88,8 +88,7 @@ export function createDriverFixture<Logger extends SimulatedLogger>(
       transport.connect(address, {
         signal: new AbortController().signal,
         onIdentified: async () => {},
-        onClockRead: async (_serial, reading) =>
-          void cursor.clockReadings.push(reading),
+        onClockRead: async (reading) => void cursor.clockReadings.push(reading),
       }),
     );
   }

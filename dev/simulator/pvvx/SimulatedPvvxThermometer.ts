@@ -52,6 +52,8 @@ export class SimulatedPvvxThermometer extends SimulatedLogger {
   hasHistory = true;
   /** False stands for a PIN that the user did not enter. */
   isPaired = true;
+  /** How many of the next replies are lost, as before a subscription is active. */
+  lostReplyCount = 0;
   private isLiveStarted = false;
 
   constructor(clock: Clock, options: Partial<SimulatedLoggerOptions> = {}) {
@@ -104,8 +106,7 @@ export class SimulatedPvvxThermometer extends SimulatedLogger {
       write: (command) => {
         this.receivedCommands.push(command);
         const reply = this.handleCommand(command[0], command.subarray(1));
-        if (reply)
-          this.connection?.sendNotification(COMMAND_CHARACTERISTIC, reply);
+        if (reply) this.sendReply(reply);
       },
       getLiveValue: () =>
         this.isLiveStarted
@@ -137,6 +138,11 @@ export class SimulatedPvvxThermometer extends SimulatedLogger {
       };
     }
     yield { bytes: END_FRAME, recordCount: 0 };
+  }
+
+  private sendReply(reply: Uint8Array): void {
+    if (this.lostReplyCount > 0) this.lostReplyCount--;
+    else this.connection?.sendNotification(COMMAND_CHARACTERISTIC, reply);
   }
 
   /** Returns the reply, if the command has one. */

@@ -1,0 +1,152 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import { parseHex } from "@/dev/simulator/byteEncoding";
+import { SimulatedRuuviTag } from "@/dev/simulator/ruuvi/SimulatedRuuviTag";
+import { createDriverFixture, listValues } from "@/test/drivers/driverFixtures";
+
+function createFixture(options = {}) {
+  return createDriverFixture((clock) => new SimulatedRuuviTag(clock, options));
+}
+
+test.each([
+  [5, "3.34.1+default"],
+  [30, "3.34.1+longmem"],
+])(
+  "the fixed interval of %i min follows from firmware %s",
+  async (intervalMinutes, firmware) => {
+    const link = await createFixture({ intervalMinutes }).openLink();
+
+    expect(await link.readCapabilities()).toMatchObject({
+      firmware,
+      intervalMinutes,
+      supportedIntervalMinutes: [],
+    });
+  },
+);
+
+test("the battery percentage is estimated from the voltage", async () => {
+  const { logger, openLink } = createFixture();
+  logger.setBatteryPct(15);
+
+  const link = await openLink();
+
+  expect((await link.readCapabilities()).batteryPct).toBe(15);
+});
+
+test("a tag that advertises format 3 is refused with the advice to update it", async () => {
+  const { logger, scanLoggers, openLink } = createFixture();
+  logger.getAdvertisementPackets = () => [
+    { manufacturerData: parseHex("9904 03 5b 134b c350 0000 0000 03e8 0af0") },
+  ];
+  const [found] = await scanLoggers();
+
+  await expect(openLink(found)).rejects.toMatchObject({
+    userMessage: expect.stringContaining("Ruuvi Station"),
+  });
+});
+
+test("a wrapped log, which arrives in slot order, is saved in time order", async () => {
+  const { logger, downloadHistory } = createFixture();
+  logger.wrapLog();
+
+  expect(listValues(await downloadHistory())).toEqual(
+    listValues(logger.log.listRecords()),
+  );
+});
+
+test("an interrupted first download saves nothing, since older samples may still be due", async () => {
+  const { logger, savedRecords, downloadHistory } = createFixture();
+  logger.wrapLog();
+  logger.armTransferFault({ kind: "drop", afterRecordCount: 400 });
+
+  await expect(downloadHistory()).rejects.toMatchObject({
+    code: "linkDropped",
+  });
+
+  expect(savedRecords).toEqual([]);
+});
+
+test("an interrupted transfer of a wrapped log saves only the run after the anchor", async () => {
+  const { logger, savedRecords, downloadHistory, advanceIntervals } =
+    createFixture({ capacity: 59, eraseBlockSize: 10 });
+  await advanceIntervals(35);
+  await downloadHistory();
+  await advanceIntervals(30);
+  // Samples 50–59 arrive first, then the overlap 25–34, then 35–39.
+  logger.armTransferFault({ kind: "drop", afterRecordCount: 25 });
+
+  await expect(downloadHistory()).rejects.toMatchObject({
+    code: "linkDropped",
+  });
+
+  expect(savedRecords).toHaveLength(40);
+});
+
+test("a later download requests only an overlap of ten intervals", async () => {
+  const { logger, downloadHistory, advanceIntervals } = createFixture();
+  logger.holdRecords(500);
+  const newestTime = (await downloadHistory()).at(-1)!.time;
+  await advanceIntervals(3);
+
+  await downloadHistory();
+
+  expect(logger.logRequests.map(({ since }) => since)).toEqual([
+    0,
+    newestTime - 3_000,
+  ]);
+});
+
+test("when the tag gives up on a slow link, temperature and RH are read separately", async () => {
+  const { radio, logger, downloadHistory } = createFixture();
+  radio.updateSettings({ recordsPerSecond: 300 });
+  logger.holdRecords(1_000);
+  logger.maxTransferFrameCount = 1_500;
+
+  expect(listValues(await downloadHistory())).toEqual(
+    listValues(logger.log.listRecords()),
+  );
+});
+
+test("when the tag also gives up on a separate read, the download times out", async () => {
+  const { logger, downloadHistory } = createFixture();
+  logger.holdRecords(100);
+  logger.maxTransferFrameCount = 50;
+
+  await expect(downloadHistory()).rejects.toMatchObject({ code: "timeout" });
+});
+
+test.each([-24, -2, 2])(
+  "changing the phone's clock by %i h neither skips nor doubles a sample",
+  async (hours) => {
+    const { phone, logger, savedRecords, downloadHistory, advanceIntervals } =
+      createFixture();
+    logger.holdRecords(100);
+    await downloadHistory();
+    await advanceIntervals(50);
+    phone.clockOffsetSeconds = hours * HOUR_SECONDS;
+
+    await downloadHistory();
+
+    expect(listValues(savedRecords)).toEqual(
+      listValues(logger.log.listRecords()),
+    );
+  },
+);
+
+test("an overrun is reported as the span between the saved and the oldest held sample", async () => {
+  const { losses, downloadHistory, advanceIntervals } = createFixture({
+    capacity: 59,
+    eraseBlockSize: 10,
+  });
+  await advanceIntervals(10);
+  const earlierRecords = await downloadHistory();
+  await advanceIntervals(100);
+
+  const [oldestHeld] = await downloadHistory();
+
+  expect(losses).toEqual([
+    {
+      kind: "span",
+      span: { from: earlierRecords.at(-1)!.time, to: oldestHeld.time },
+    },
+  ]);
+});
