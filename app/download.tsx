@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { DownloadCard } from "@/components/download/DownloadCard";
 import { ActionBar } from "@/components/shared/ActionBar";
-import { Banner } from "@/components/shared/Banner";
+import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { LeaveGuard } from "@/components/shared/LeaveGuard";
 import { QueryContent } from "@/components/shared/QueryContent";
@@ -47,10 +47,9 @@ export function DownloadScreen({
           }
         </QueryContent>
         {isRunning && (
-          <Banner
-            tone="neutral"
-            message="Keep Stillgrain open and stay close to the logger."
-          />
+          <AppText variant="caption" color="muted" className="text-center">
+            Keep Stillgrain open and stay close to the logger.
+          </AppText>
         )}
       </ScrollBody>
       <ActionBar>

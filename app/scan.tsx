@@ -22,7 +22,7 @@ export function ScanScreen({
   );
 
   return (
-    <Screen title="Scan" subtitle="Tap a logger to set it up">
+    <Screen title="Scan" subtitle="Add a logger">
       <ScrollBody>
         {state.status === "scanning" && (
           <ScanResults results={state.results} addLogger={addLogger} />

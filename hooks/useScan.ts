@@ -3,10 +3,10 @@ import { useCallback } from "react";
 import { useStore } from "zustand";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { findLoggerBySerial } from "@/database/loggers";
+import { findScannedLogger } from "@/database/scannedLoggers";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import type { Logger } from "@/types/logger.types";
-import type { ScanState } from "@/types/scan.types";
+import type { ScanResult, ScanState } from "@/types/scan.types";
 
 /** Scans while the screen is focused. */
 export function useScan(): { state: ScanState; retryScan(): void } {
@@ -15,10 +15,11 @@ export function useScan(): { state: ScanState; retryScan(): void } {
   return { state: useStore(scan.store), retryScan: () => scan.retryScan() };
 }
 
-/** The logger that was already added with `serial`, if any. */
-export function useStoredLogger(serial: string): Logger | null {
-  const query = useStoredQuery(["loggerBySerial", serial], (db) =>
-    findLoggerBySerial(db, serial),
+/** Null unless the scanned logger was added before. */
+export function useStoredLogger(result: ScanResult): Logger | null {
+  const query = useStoredQuery(
+    ["scannedLogger", result.bluetoothId, result.serial],
+    (db) => findScannedLogger(db, result),
   );
   return query.data ?? null;
 }

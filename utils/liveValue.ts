@@ -2,7 +2,6 @@ import type { LiveValue, Trend } from "@/types/link.types";
 import type {
   Measurement,
   Metric,
-  NormalizedMeasurement,
   TimedMeasurement,
 } from "@/types/reading.types";
 import { roundToHundredths } from "@/utils/units";
@@ -13,9 +12,7 @@ export const TREND_VALUE_COUNT = 5;
 const MIN_TREND_CHANGES: Record<Metric, number> = { tempC: 0.2, rh: 0.4 };
 
 /** Sets both metrics of an error code to null, since neither is a measured value. */
-export function maskErrorCode<T extends NormalizedMeasurement>(
-  measurement: T,
-): T {
+function maskErrorCode(measurement: TimedMeasurement): TimedMeasurement {
   return measurement.quality === "errorCode"
     ? { ...measurement, tempC: null, rh: null }
     : measurement;

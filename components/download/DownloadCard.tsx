@@ -33,13 +33,13 @@ function DownloadProgress({
   if (!expectedCount) return <BusyText message={formatProgress(progress)} />;
   return (
     <>
+      <AppText variant="heading" isNumeric>
+        {formatProgress(progress)}
+      </AppText>
       <ProgressBar
         label="Download progress"
         fraction={receivedCount / expectedCount}
       />
-      <AppText color="muted" isNumeric>
-        {formatProgress(progress)}
-      </AppText>
     </>
   );
 }

@@ -68,7 +68,6 @@ export function DownloadResultDetails({
       {status !== "completed" && (
         <Button
           label={status === "failed" ? "Retry" : "Resume"}
-          variant="secondary"
           onPress={onRetry}
         />
       )}

@@ -7,12 +7,14 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/shared/AppText";
 import { Icon } from "@/components/shared/Icon";
-import { QUANTITY_LABELS } from "@/constants/channels";
 import type { ColorName } from "@/constants/theme";
 import { usePreference } from "@/hooks/usePreference";
 import type { Trend } from "@/types/link.types";
 import type { Metric } from "@/types/reading.types";
 import { formatNumber, getUnitSymbol } from "@/utils/valueFormat";
+
+// "Temperature steady" does not fit half of a 320 pt screen.
+const SHORT_LABELS: Record<Metric, string> = { rh: "RH", tempC: "Temp." };
 
 const TREND_ICONS: Record<Trend, LucideIcon> = {
   rising: TrendingUp,
@@ -34,7 +36,7 @@ export function LiveMetric({
   color,
 }: LiveMetricProps): ReactNode {
   const tempUnit = usePreference("tempUnit");
-  const label = QUANTITY_LABELS[metric];
+  const label = SHORT_LABELS[metric];
   return (
     <View accessible testID={`live-${metric}`} className="min-w-[45%] grow">
       <View className="flex-row items-baseline gap-1.5">

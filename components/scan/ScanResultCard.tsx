@@ -2,54 +2,28 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { LOGGER_ICONS } from "@/components/loggers/loggerIcons";
+import { AdvertisedValues } from "@/components/scan/AdvertisedValues";
 import { SignalStrength } from "@/components/scan/SignalStrength";
 import { AppText } from "@/components/shared/AppText";
 import { Banner } from "@/components/shared/Banner";
 import { BusyText } from "@/components/shared/BusyText";
 import { ErrorText } from "@/components/shared/ErrorText";
-import {
-  ReadingsStrip,
-  type StripCell,
-} from "@/components/shared/ReadingsStrip";
 import { RowCard } from "@/components/shared/RowCard";
 import { StatusPill } from "@/components/shared/StatusPill";
-import { CHANNEL_LABELS } from "@/constants/channels";
 import { LOGGER_MODELS } from "@/constants/loggerModels";
 import { MINUTE_SECONDS } from "@/constants/time";
 import { useNow } from "@/hooks/useNow";
-import { usePreference } from "@/hooks/usePreference";
 import { useStoredLogger } from "@/hooks/useScan";
-import type { TempUnit } from "@/types/preferences.types";
 import type { ScanResult } from "@/types/scan.types";
-import type { ChannelMeasurement } from "@/types/transport.types";
-import { maskErrorCode } from "@/utils/liveValue";
 import { getLoggerName } from "@/utils/loggerName";
-import { normalizeMeasurement } from "@/utils/readingIntake";
 import { formatAge } from "@/utils/timeFormat";
-import { formatValue, joinMetadata } from "@/utils/valueFormat";
+import { joinMetadata } from "@/utils/valueFormat";
 
 interface ScanResultCardProps {
   result: ScanResult;
   isConnecting: boolean;
   errorMessage: string | null;
   onPress(): void;
-}
-
-function createCell(
-  measurement: ChannelMeasurement,
-  tempUnit: TempUnit,
-): StripCell {
-  const { rh, tempC, quality } = maskErrorCode(
-    normalizeMeasurement(measurement),
-  );
-  return {
-    label: CHANNEL_LABELS[measurement.channel],
-    value: formatValue(rh, "rh", tempUnit),
-    detail: joinMetadata(
-      formatValue(tempC, "tempC", tempUnit),
-      quality === "suspect" && "suspect",
-    ),
-  };
 }
 
 export function ScanResultCard({
@@ -59,8 +33,7 @@ export function ScanResultCard({
   onPress,
 }: ScanResultCardProps): ReactNode {
   const { model, serial, rssi, measurements, notice, lastSeenAt } = result;
-  const storedLogger = useStoredLogger(serial);
-  const tempUnit = usePreference("tempUnit");
+  const storedLogger = useStoredLogger(result);
   const now = useNow();
   const isStale = now - lastSeenAt >= MINUTE_SECONDS;
   return (
@@ -78,9 +51,7 @@ export function ScanResultCard({
       onPress={onPress}
     >
       {measurements.length > 0 && (
-        <ReadingsStrip
-          cells={measurements.map((value) => createCell(value, tempUnit))}
-        />
+        <AdvertisedValues measurements={measurements} />
       )}
       {storedLogger && (
         <View className="flex-row items-center gap-2">
