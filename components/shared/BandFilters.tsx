@@ -64,7 +64,12 @@ export function BandFilters<Value extends string>({
   return (
     <View className="mb-1.5 border-b border-band-button">
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <View role="tablist" className="flex-row gap-3">
+        {/* A label that changes width moves the others, so the key has all of them measured again. */}
+        <View
+          key={options.map(({ label }) => label).join()}
+          role="tablist"
+          className="flex-row gap-3"
+        >
           {options.map(({ value, label }) => (
             <Pressable
               key={value}

@@ -11,7 +11,11 @@ const MIN_SIDE_BY_SIDE_WIDTH = 900;
 
 // In a browser a bottom sheet is attached to the document body; this aligns it with the frame.
 const FRAMED_SHEET_CSS =
-  "[data-vaul-drawer] { left: calc(50% - 550px) !important; margin-left: max(0px, 566px - 50%); width: 390px; bottom: max(16px, 50% - 422px) !important; border-radius: 24px; }";
+  "[data-vaul-drawer] { left: calc(50% - 550px) !important; margin-left: max(0px, 566px - 50%); width: 390px; bottom: max(16px, 50% - 422px) !important; border-radius: 24px; } [data-vaul-drawer]::after { display: none; }";
+
+// A sheet's own backdrop is clipped by a scroll view around it, so its shadow dims the page instead.
+const SHEET_BACKDROP_CSS =
+  "[data-vaul-overlay] { background: none !important; } [data-vaul-drawer] { box-shadow: 0 0 0 100vmax rgb(0 0 0 / 40%); outline: none; }";
 
 interface DevShellProps {
   simulator: BrowserSimulator;
@@ -44,6 +48,7 @@ export function DevShell({ simulator, children }: DevShellProps): ReactNode {
           </View>
         )}
       </View>
+      <style>{SHEET_BACKDROP_CSS}</style>
       {!isWide && (
         <Pressable
           role="button"
