@@ -13,11 +13,11 @@ import { useAlertSummary } from "@/hooks/useAlerts";
 import type { ScreenProps } from "@/types/routes.types";
 import { formatCount, formatInteger } from "@/utils/valueFormat";
 
+type FilterValue = "new" | "acknowledged";
+
 export function AlertsScreen({ route }: ScreenProps<"Alerts">): ReactNode {
   const { locationId } = route.params;
-  const [selectedFilter, setSelectedFilter] = useState<"new" | "acknowledged">(
-    "new",
-  );
+  const [selectedFilter, setSelectedFilter] = useState<FilterValue>("new");
   const [isConfirming, setIsConfirming] = useState(false);
   const { data: summary } = useAlertSummary(locationId);
   const acknowledgeAll = useAcknowledgeAllAlerts(locationId);
@@ -40,7 +40,7 @@ export function AlertsScreen({ route }: ScreenProps<"Alerts">): ReactNode {
         )
       }
       filters={
-        <BandFilters
+        <BandFilters<FilterValue>
           options={[
             {
               value: "new",

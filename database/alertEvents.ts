@@ -96,7 +96,7 @@ async function selectAlerts(
     ),
     intervalSeconds:
       (logger.intervalMinutes ?? DEFAULT_INTERVAL_MINUTES) * MINUTE_SECONDS,
-    acknowledged: breach.acknowledgedAt !== null,
+    acknowledged: breach.acknowledgedSpan !== null,
   }));
 }
 
@@ -106,8 +106,8 @@ function createFilterCondition({
 }: AlertFilter): SQL | undefined {
   return and(
     acknowledged
-      ? isNotNull(alertEvents.acknowledgedAt)
-      : isNull(alertEvents.acknowledgedAt),
+      ? isNotNull(alertEvents.acknowledgedSpan)
+      : isNull(alertEvents.acknowledgedSpan),
     // With "=", SQLite would start at the placement and sort all of its alerts for every page.
     locationId === undefined
       ? undefined
@@ -155,7 +155,7 @@ export async function countUnacknowledgedAlerts(
     .from(alertEvents)
     .innerJoin(series, SERIES_JOIN)
     .leftJoin(placements, PLACEMENT_JOIN)
-    .where(isNull(alertEvents.acknowledgedAt))
+    .where(isNull(alertEvents.acknowledgedSpan))
     .groupBy(placements.locationId);
   const counts: AlertCounts = { totalCount: 0, countByLocationId: {} };
   for (const { locationId, alertCount } of rows) {
@@ -165,6 +165,10 @@ export async function countUnacknowledgedAlerts(
   return counts;
 }
 
+function createAcknowledgedSpan(now: EpochSeconds): SQL {
+  return sql`json_object('from', ${alertEvents.occurredAt}, 'to', min(${alertEvents.endedAt}, ${now + 1}))`;
+}
+
 export async function acknowledgeAlert(
   db: DatabaseHandle,
   alertId: number,
@@ -172,7 +176,7 @@ export async function acknowledgeAlert(
 ): Promise<void> {
   await db.orm
     .update(alertEvents)
-    .set({ acknowledgedAt: now })
+    .set({ acknowledgedSpan: createAcknowledgedSpan(now) })
     .where(eq(alertEvents.id, alertId));
 }
 
@@ -190,7 +194,7 @@ export async function acknowledgeAllAlerts(
     .where(createFilterCondition({ acknowledged: false, locationId }));
   await db.orm
     .update(alertEvents)
-    .set({ acknowledgedAt: now })
+    .set({ acknowledgedSpan: createAcknowledgedSpan(now) })
     .where(inArray(alertEvents.id, alertIds));
 }
 

@@ -1,6 +1,6 @@
 // Corrects stored breaches after a logger's placements have changed.
 import { METRICS } from "@/constants/channels";
-import { MIN_TIME } from "@/constants/time";
+import { MAX_TIME, MIN_TIME } from "@/constants/time";
 import { listBreaches, saveTimeline } from "@/database/breaches";
 import type { DatabaseHandle } from "@/database/connection";
 import { getExportChunk } from "@/database/readingPages";
@@ -8,7 +8,8 @@ import { listSeriesSegments } from "@/database/seriesSegments";
 import type { Breach } from "@/types/alert.types";
 import type { TimeRange } from "@/types/common.types";
 import type { StoredReading } from "@/types/history.types";
-import { evaluateReadings, type RuleContext } from "@/utils/alerts/alertRule";
+import { addReadings, type RuleContext } from "@/utils/alerts/alertRule";
+import { mergeContiguousBreaches } from "@/utils/alerts/breach";
 import { alignWithSegments } from "@/utils/alerts/segmentAlignment";
 
 const CHUNK_SIZE = 2_000;
@@ -30,7 +31,7 @@ async function replayHistory(
         chunk.at(-1) ?? null,
         CHUNK_SIZE,
       );
-      timeline = evaluateReadings(
+      timeline = addReadings(
         timeline,
         chunk.filter(({ source }) => source === "download"),
         context,
@@ -59,24 +60,23 @@ async function realignTimeline(
   context: RuleContext,
 ): Promise<Breach[]> {
   const alignedBreaches = alignWithSegments(breaches, context.segments);
-  const originalsById = new Map(breaches.map((breach) => [breach.id, breach]));
-  const replays: { original: Breach; range: TimeRange }[] = [];
-  let timeline: Breach[] = [];
-  for (const breach of alignedBreaches) {
-    const original = originalsById.get(breach.id);
-    if (!original || original === breach) {
-      timeline.push(breach);
-      continue;
-    }
-    // The peak may lie beyond the new end, so the replay computes it again.
-    timeline.push({ ...breach, downloadedPeak: null });
-    // The range includes the reading that ended the breach.
-    const to = Math.max(breach.endedAt, original.endedAt) + 1;
-    replays.push({ original, range: { from: breach.occurredAt, to } });
-  }
-  for (const { original, range } of replays) {
+  const storedBreaches = new Set(breaches);
+  // A changed breach's peak may lie beyond its new end, so the replay computes it again.
+  let timeline = alignedBreaches.map((breach) =>
+    storedBreaches.has(breach) ? breach : { ...breach, downloadedPeak: null },
+  );
+  const unchangedBreaches = new Set(timeline);
+  for (const [index, original] of breaches.entries()) {
+    if (unchangedBreaches.has(original)) continue;
+    const range = {
+      from: original.occurredAt,
+      to: breaches[index + 1]?.occurredAt ?? MAX_TIME,
+    };
     timeline = await replayHistory(db, timeline, range, context);
-    timeline = restoreEnd(timeline, original);
+    timeline = mergeContiguousBreaches(
+      restoreEnd(timeline, original),
+      range.to,
+    );
   }
   return timeline;
 }

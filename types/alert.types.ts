@@ -1,4 +1,4 @@
-import type { EpochSeconds } from "@/types/common.types";
+import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import type {
   Channel,
   Limits,
@@ -48,7 +48,8 @@ export interface Breach {
   /** Null until a downloaded reading shows the breach. */
   downloadedPeak: number | null;
   live: LiveObservation | null;
-  acknowledgedAt: EpochSeconds | null;
+  /** From the start that the user saw to the acknowledgement. Null while the alert is new. */
+  acknowledgedSpan: TimeRange | null;
 }
 
 /** A breach with the location, logger name and channel of the placement in which it began. */

@@ -10,14 +10,14 @@ CREATE TABLE `alert_events` (
 	`end_reason` text,
 	`downloaded_peak` integer,
 	`live` text,
-	`acknowledged_at` integer,
+	`acknowledged_span` text,
 	FOREIGN KEY (`series_id`) REFERENCES `series`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `alert_events_by_start` ON `alert_events` (`occurred_at`);--> statement-breakpoint
 CREATE INDEX `alert_events_by_end` ON `alert_events` (`series_id`,`ended_at`);--> statement-breakpoint
 CREATE INDEX `alert_events_unresolved` ON `alert_events` (`series_id`,`ended_at`) WHERE end_reason IS NULL;--> statement-breakpoint
-CREATE INDEX `alert_events_unacknowledged` ON `alert_events` (`series_id`,`occurred_at`) WHERE acknowledged_at IS NULL;--> statement-breakpoint
+CREATE INDEX `alert_events_unacknowledged` ON `alert_events` (`series_id`,`occurred_at`) WHERE acknowledged_span IS NULL;--> statement-breakpoint
 CREATE TABLE `thresholds` (
 	`series_id` integer NOT NULL,
 	`metric` text NOT NULL,

@@ -14,6 +14,7 @@ import type {
   BreachEndReason,
   LiveObservation,
 } from "@/types/alert.types";
+import type { TimeRange } from "@/types/common.types";
 import type { Metric } from "@/types/reading.types";
 
 export const thresholds = sqliteTable(
@@ -47,7 +48,9 @@ export const alertEvents = sqliteTable(
     endReason: text("end_reason").$type<BreachEndReason>(),
     downloadedPeak: hundredths("downloaded_peak"),
     live: text("live", { mode: "json" }).$type<LiveObservation>(),
-    acknowledgedAt: integer("acknowledged_at"),
+    acknowledgedSpan: text("acknowledged_span", {
+      mode: "json",
+    }).$type<TimeRange>(),
   },
   (table) => [
     index("alert_events_by_start").on(table.occurredAt),
@@ -57,6 +60,6 @@ export const alertEvents = sqliteTable(
       .where(sql`end_reason IS NULL`),
     index("alert_events_unacknowledged")
       .on(table.seriesId, table.occurredAt)
-      .where(sql`acknowledged_at IS NULL`),
+      .where(sql`acknowledged_span IS NULL`),
   ],
 );

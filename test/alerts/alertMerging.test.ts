@@ -78,6 +78,24 @@ test.each([1, 3])(
   },
 );
 
+test("history that ends three intervals before a live breach merges with it", async () => {
+  const fixture = await createAlertFixture();
+  await fixture.sendLive(getTime("10:00"), [62]);
+  await fixture.download(getTime("09:15"), [62]);
+  expect(await fixture.listAlerts()).toHaveLength(1);
+});
+
+test("a breach that ends just before an acknowledged one stays new when a batch ends inside it", async () => {
+  const fixture = await createAlertFixture();
+  await fixture.sendLive(getTime("10:07"), [62]);
+  await fixture.acknowledgeAll(getTime("10:08"));
+  await fixture.download(getTime("09:45"), [65, 50], 1);
+  expect(await fixture.listAlerts()).toMatchObject([
+    { peak: 65, acknowledged: false },
+    { peak: 62, acknowledged: true },
+  ]);
+});
+
 test("a live breach that has ended is not repeated by its download", async () => {
   const fixture = await createAlertFixture();
   await fixture.sendLive(getTime("10:07"), [62]);

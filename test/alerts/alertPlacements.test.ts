@@ -125,6 +125,18 @@ describe("a back-dated move", () => {
     ]);
   });
 
+  test("keeps a breach that began soon after a live recovery", async () => {
+    const fixture = await createPlacedFixture();
+    await fixture.download(getTime("09:45"), [62, 62, 62]);
+    await fixture.sendLive(getTime("10:20"), [50]);
+    await fixture.download(getTime("10:30"), [70]);
+    await fixture.moveLogger("B", MOVE_TIME);
+    expect(await fixture.listAlerts("B")).toMatchObject([
+      { peak: 62 },
+      { peak: 70, endedAt: null },
+    ]);
+  });
+
   test("replays a breach longer than one chunk", async () => {
     const fixture = await createPlacedFixture();
     await fixture.download(getTime("09:45"), [...Array(2_500).fill(62), 75]);

@@ -18,7 +18,7 @@ import {
   addLiveValue,
   endBreach,
   isBeyond,
-  mergeBreaches,
+  mergeContiguousBreaches,
 } from "@/utils/alerts/breach";
 import {
   alignWithSegments,
@@ -31,6 +31,9 @@ import { roundToHundredths } from "@/utils/units";
 
 /** In % RH or °C, whichever temperature unit is displayed. */
 const HYSTERESIS = 1;
+
+/** The age of the newest record after a complete download. A Sensirion SHT43 stores its records in pairs. */
+const MAX_HISTORY_LAG_INTERVALS = 3;
 
 /** Only downloaded readings have an interval. */
 export type AlertReading = TimedMeasurement & { intervalSeconds?: number };
@@ -128,7 +131,7 @@ function createBreach(
     ...getProvisionalEnd(span.to, nextBreach),
     downloadedPeak: null,
     live: null,
-    acknowledgedAt: null,
+    acknowledgedSpan: null,
   };
 }
 
@@ -142,28 +145,8 @@ function extendOrStartBreach(timeline: Breach[], sample: Sample): void {
   if (breach) timeline.splice(index + 1, 0, addSample(breach, sample));
 }
 
-/** Resolves each breach that reached the next one without recovering, as far as history is complete. */
-function mergeContiguousBreaches(
-  timeline: Breach[],
-  historyEnd: EpochSeconds,
-): void {
-  for (let index = timeline.length - 2; index >= 0; index--) {
-    const earlier = timeline[index];
-    const later = timeline[index + 1];
-    if (earlier.endReason !== null || later.occurredAt > historyEnd) continue;
-    const isSameBreach =
-      earlier.bound === later.bound &&
-      isBeyond(later.bound, earlier.value, later.limit);
-    if (isSameBreach) timeline.splice(index, 2, mergeBreaches(earlier, later));
-    else timeline[index] = { ...earlier, endReason: "download" };
-  }
-}
-
-/**
- * Returns the timeline after `readings`. `breaches` must be in time order. A breach that
- * did not change is returned as the same object, so the caller can skip writing it.
- */
-export function evaluateReadings(
+/** The first step of evaluateReadings, which starts, extends and ends breaches but merges none. */
+export function addReadings(
   breaches: readonly Breach[],
   readings: readonly AlertReading[],
   { metric, source, segments }: RuleContext,
@@ -184,12 +167,22 @@ export function evaluateReadings(
     extendOrStartBreach(timeline, sample);
   }
 
-  if (source === "download" && readings.length > 0) {
-    const { recordedAt, intervalSeconds = 0 } = readings[readings.length - 1];
-    mergeContiguousBreaches(
-      timeline,
-      recordedAt + intervalSeconds + CLOCK_TOLERANCE_SECONDS,
-    );
-  }
   return timeline;
+}
+
+/**
+ * Returns the timeline after `readings`. `breaches` must be in time order. A breach that
+ * did not change is returned as the same object, so the caller can skip writing it.
+ */
+export function evaluateReadings(
+  breaches: readonly Breach[],
+  readings: readonly AlertReading[],
+  context: RuleContext,
+): Breach[] {
+  const timeline = addReadings(breaches, readings, context);
+  if (context.source === "live" || readings.length === 0) return timeline;
+  const { recordedAt, intervalSeconds = 0 } = readings[readings.length - 1];
+  const maxLagSeconds =
+    MAX_HISTORY_LAG_INTERVALS * intervalSeconds + CLOCK_TOLERANCE_SECONDS;
+  return mergeContiguousBreaches(timeline, recordedAt + maxLagSeconds);
 }

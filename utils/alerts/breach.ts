@@ -5,7 +5,8 @@ import type {
   BreachEndReason,
   LiveObservation,
 } from "@/types/alert.types";
-import type { EpochSeconds } from "@/types/common.types";
+import type { EpochSeconds, TimeRange } from "@/types/common.types";
+import { intersectRanges } from "@/utils/timeRange";
 
 /** Whether `value` is strictly further out than `reference` on the side of `bound`. */
 export function isBeyond(
@@ -85,6 +86,15 @@ function splitObservation(
   ];
 }
 
+/** A part of a split breach is a new alert unless the user acknowledged some of its span. */
+function clearUnrelatedAcknowledgement(breach: Breach): Breach {
+  const { occurredAt, endedAt, acknowledgedSpan } = breach;
+  const isRelated =
+    acknowledgedSpan &&
+    intersectRanges(acknowledgedSpan, { from: occurredAt, to: endedAt });
+  return isRelated ? breach : { ...breach, acknowledgedSpan: null };
+}
+
 /**
  * Ends `breach` at `endedAt`. Live values after that time were attributed to it
  * while the history in between was unknown, so they become a second breach.
@@ -98,9 +108,6 @@ export function endBreach(
   const endedBreach = { ...breach, endedAt, endReason, live: liveBefore };
   if (!liveAfter) return [endedBreach];
 
-  const { acknowledgedAt } = breach;
-  const isAcknowledged =
-    acknowledgedAt !== null && acknowledgedAt >= liveAfter.firstAt;
   const laterBreach = {
     ...breach,
     id: undefined,
@@ -108,19 +115,51 @@ export function endBreach(
     value: liveAfter.firstValue,
     downloadedPeak: null,
     live: liveAfter,
-    acknowledgedAt: isAcknowledged ? acknowledgedAt : null,
   };
-  return [endedBreach, laterBreach];
+  return [endedBreach, laterBreach].map(clearUnrelatedAcknowledgement);
+}
+
+function mergeSpans(
+  first: TimeRange | null,
+  second: TimeRange | null,
+): TimeRange | null {
+  if (!first || !second) return first ?? second;
+  return {
+    from: Math.min(first.from, second.from),
+    to: Math.max(first.to, second.to),
+  };
 }
 
 /** Moves the start of `later` back to that of `earlier`. The result keeps the id and limit of `later`. */
-export function mergeBreaches(earlier: Breach, later: Breach): Breach {
+function mergeBreaches(earlier: Breach, later: Breach): Breach {
   const mergedBreach = {
     ...later,
     occurredAt: earlier.occurredAt,
     value: earlier.value,
     live: later.live ?? earlier.live,
-    acknowledgedAt: later.acknowledgedAt ?? earlier.acknowledgedAt,
+    acknowledgedSpan: mergeSpans(
+      earlier.acknowledgedSpan,
+      later.acknowledgedSpan,
+    ),
   };
   return addDownloadedValue(mergedBreach, getPeak(earlier));
+}
+
+/** Resolves each breach that reached the next one without recovering, if that one starts by historyEnd. */
+export function mergeContiguousBreaches(
+  breaches: readonly Breach[],
+  historyEnd: EpochSeconds,
+): Breach[] {
+  const timeline = [...breaches];
+  for (let index = timeline.length - 2; index >= 0; index--) {
+    const earlier = timeline[index];
+    const later = timeline[index + 1];
+    if (earlier.endReason !== null || later.occurredAt > historyEnd) continue;
+    const isSameBreach =
+      earlier.bound === later.bound &&
+      isBeyond(later.bound, earlier.value, later.limit);
+    if (isSameBreach) timeline.splice(index, 2, mergeBreaches(earlier, later));
+    else timeline[index] = { ...earlier, endReason: "download" };
+  }
+  return timeline;
 }
