@@ -1,4 +1,4 @@
-import { addIntervals } from "@/services/bluetooth/drivers/shared/recordSpacing";
+import { estimateIntervalSeconds } from "@/services/bluetooth/drivers/shared/recordSpacing";
 
 test.each([
   ["timer error is removed", [0, 301, 601, 902], [300, 300, 300, 300]],
@@ -25,12 +25,11 @@ test.each([
     [86_400, 86_400, 86_400],
   ],
 ])("%s", (_description, times, expectedIntervals) => {
-  const records = addIntervals(
-    times.map((time) => ({ time })),
-    1800,
+  const records = times.map((time) => ({ time }));
+
+  const intervals = records.map((_, index) =>
+    estimateIntervalSeconds(records, index, 1800),
   );
 
-  expect(records.map(({ intervalSeconds }) => intervalSeconds)).toEqual(
-    expectedIntervals,
-  );
+  expect(intervals).toEqual(expectedIntervals);
 });

@@ -71,8 +71,8 @@ test("an interrupted transfer of a wrapped log saves only the run after the anch
   await advanceIntervals(35);
   await downloadHistory();
   await advanceIntervals(30);
-  // Samples 50–59 arrive first, then the overlap 25–34, then 35–39.
-  logger.armTransferFault({ kind: "drop", afterRecordCount: 25 });
+  // Samples 50–59 arrive first, then the overlap 26–34, then 35–39.
+  logger.armTransferFault({ kind: "drop", afterRecordCount: 24 });
 
   await expect(downloadHistory()).rejects.toMatchObject({
     code: "linkDropped",
@@ -81,17 +81,35 @@ test("an interrupted transfer of a wrapped log saves only the run after the anch
   expect(savedRecords).toHaveLength(40);
 });
 
-test("a later download requests only an overlap of ten intervals", async () => {
+test.each([
+  ["oldest", 0],
+  ["newest", 99],
+])(
+  "losing all frames of the %s sample is detected by a second read",
+  async (_position, afterRecordCount) => {
+    const { logger, downloadHistory } = createFixture();
+    logger.holdRecords(100);
+    logger.armTransferFault({
+      kind: "lostFrame",
+      afterRecordCount,
+      frameCount: 3,
+    });
+
+    expect(await downloadHistory()).toHaveLength(100);
+  },
+);
+
+test("a later download is one request with a short overlap", async () => {
   const { logger, downloadHistory, advanceIntervals } = createFixture();
   logger.holdRecords(500);
   const newestTime = (await downloadHistory()).at(-1)!.time;
   await advanceIntervals(3);
+  logger.logRequests.length = 0;
 
   await downloadHistory();
 
   expect(logger.logRequests.map(({ since }) => since)).toEqual([
-    0,
-    newestTime - 3_000,
+    newestTime - 9.5 * 300,
   ]);
 });
 

@@ -1,5 +1,6 @@
-import { addClockAnchors } from "@/services/bluetooth/drivers/pvvx/clockAnchors";
+import { assignClockAnchors } from "@/services/bluetooth/drivers/pvvx/clockAnchors";
 import {
+  type ClockSpan,
   splitNewestRecords,
   splitOlderRecords,
 } from "@/services/bluetooth/drivers/pvvx/clockSpans";
@@ -13,7 +14,7 @@ import {
   type LogRecord,
 } from "@/services/bluetooth/drivers/shared/BatchWriter";
 import { retryOnError } from "@/services/bluetooth/drivers/shared/errorHandling";
-import { addIntervals } from "@/services/bluetooth/drivers/shared/recordSpacing";
+import { estimateIntervalSeconds } from "@/services/bluetooth/drivers/shared/recordSpacing";
 import {
   type HistoryRequest,
   MAX_BATCH_RECORD_COUNT,
@@ -48,7 +49,7 @@ export class HistoryReader {
         await this.readBackToAnchor(0),
         this.request.clockReadings,
       );
-      await this.writer.writeUnsavedRecords(spans.flatMap(addClockAnchors));
+      await this.saveSpans(spans);
     });
   }
 
@@ -65,8 +66,15 @@ export class HistoryReader {
         this.writer.bookmark?.clockLogPosition ?? null,
       );
       if (!spans) return;
-      await this.writer.writeUnsavedRecords(spans.flatMap(addClockAnchors));
+      await this.saveSpans(spans);
     }
+  }
+
+  private async saveSpans(spans: ClockSpan[]): Promise<void> {
+    spans.forEach(assignClockAnchors);
+    await this.writer.writeUnsavedRecords(
+      spans.flatMap(({ records }) => records),
+    );
   }
 
   /** Oldest first, starting with the anchor or, when it is gone, with the log's oldest record. */
@@ -83,7 +91,17 @@ export class HistoryReader {
       stopKeys: anchorKeys,
     });
     if (hasEndMarker) await this.assertLogEnd(skipCount, entries);
-    return addIntervals(entries.reverse(), this.intervalSeconds);
+    entries.reverse();
+    return entries.map(({ key, time, measurement }, index) => ({
+      key,
+      time,
+      intervalSeconds: estimateIntervalSeconds(
+        entries,
+        index,
+        this.intervalSeconds,
+      ),
+      measurement,
+    }));
   }
 
   /** Frames lost just before the end marker leave no gap in the indexes. */

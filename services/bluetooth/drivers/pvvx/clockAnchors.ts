@@ -76,10 +76,16 @@ function createAnchorLookup(span: ClockSpan): AnchorLookup {
   };
 }
 
-export function addClockAnchors(span: ClockSpan): LogRecord[] {
+/** Sets `clockAnchors` in place, since copying a full log's records would block the UI thread. */
+export function assignClockAnchors(span: ClockSpan): void {
   const findAnchors = createAnchorLookup(span);
-  return span.records.map((record, index) => ({
-    ...record,
-    clockAnchors: { ...findAnchors(record, index), maxDriftPpm: MAX_DRIFT_PPM },
-  }));
+  span.records.forEach((record, index) => {
+    const { before, after, hasUnlocatedJump } = findAnchors(record, index);
+    record.clockAnchors = {
+      before,
+      after,
+      hasUnlocatedJump,
+      maxDriftPpm: MAX_DRIFT_PPM,
+    };
+  });
 }

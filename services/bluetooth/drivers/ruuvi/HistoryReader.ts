@@ -12,9 +12,10 @@ import {
   transferLog,
 } from "@/services/bluetooth/drivers/ruuvi/logTransfer";
 import {
-  BatchWriter,
-  isConsecutive,
-} from "@/services/bluetooth/drivers/shared/BatchWriter";
+  assertNoFrameLost,
+  hasGapBefore,
+} from "@/services/bluetooth/drivers/ruuvi/lostFrames";
+import { BatchWriter } from "@/services/bluetooth/drivers/shared/BatchWriter";
 import { retryOnError } from "@/services/bluetooth/drivers/shared/errorHandling";
 import {
   ANCHOR_LENGTH,
@@ -29,12 +30,9 @@ import { LoggerError } from "@/utils/loggerError";
 export const RECORD_CAPACITY = 3_500;
 
 // The firmware skips the first sample at or after `since`, so the overlap exceeds the anchor.
-const OVERLAP_INTERVAL_COUNT = ANCHOR_LENGTH + 2;
+// The half interval puts `since` between two samples, so that every read starts at the same one.
+const OVERLAP_INTERVAL_COUNT = ANCHOR_LENGTH + 1.5;
 const ENTIRE_LOG_SINCE = 0;
-
-function hasGapBefore(records: RuuviRecord[], index: number): boolean {
-  return index > 0 && !isConsecutive(records[index - 1], records[index]);
-}
 
 /** One download. Samples arrive unordered, so they are held until the transfer ends. */
 export class HistoryReader {
@@ -65,29 +63,22 @@ export class HistoryReader {
     );
   }
 
-  /** Frames are not numbered, so only a second read tells a pause in logging from lost frames. */
-  private async readVerifiedRecords(
-    since: EpochSeconds,
-  ): Promise<RuuviRecord[]> {
-    const readWithRetry = (): Promise<RuuviRecord[]> =>
-      retryOnError("malformedData", () => this.readRecords(since));
-    const records = await readWithRetry();
-    return records.some((_, index) => hasGapBefore(records, index))
-      ? readWithRetry()
-      : records;
-  }
-
-  private async readRecords(since: EpochSeconds): Promise<RuuviRecord[]> {
-    const samples =
-      (await this.readAllMetrics(since)) ??
-      (await this.readMetricsSeparately(since));
-    const records = createRecords(samples, this.tag);
-    const incompleteRecord = records.find(({ hasAllFrames }) => !hasAllFrames);
-    if (!incompleteRecord) return records;
-    throw new LoggerError(
-      "malformedData",
-      `Sample at time ${incompleteRecord.time} lacks a frame`,
-    );
+  private readVerifiedRecords(since: EpochSeconds): Promise<RuuviRecord[]> {
+    return retryOnError("malformedData", async () => {
+      const { tag, request } = this;
+      const range = { from: since, to: getEpochSeconds(tag.clock) };
+      const samples =
+        (await this.readAllMetrics(since)) ??
+        (await this.readMetricsSeparately(since));
+      const records = createRecords(samples, tag);
+      const hasAnchor = findAnchorIndex(records, this.writer.bookmark) !== null;
+      await assertNoFrameLost(
+        tag,
+        { range, records, hasAnchor },
+        request.signal,
+      );
+      return records;
+    });
   }
 
   /** Null when the tag gives up. */

@@ -4,7 +4,7 @@ import {
 } from "@/services/bluetooth/drivers/ruuvi/logCodec";
 import type { RuuviTag } from "@/services/bluetooth/drivers/ruuvi/logTransfer";
 import type { LogRecord } from "@/services/bluetooth/drivers/shared/BatchWriter";
-import { addIntervals } from "@/services/bluetooth/drivers/shared/recordSpacing";
+import { estimateIntervalSeconds } from "@/services/bluetooth/drivers/shared/recordSpacing";
 
 // The tag converts its uptime with each request's `now`, so two reads disagree by a few seconds.
 const READ_SKEWS_SECONDS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5];
@@ -18,19 +18,24 @@ export function createRecords(
   partialSamples: LogSample[],
   tag: RuuviTag,
 ): RuuviRecord[] {
-  const records = joinSamples(partialSamples)
-    .sort((first, second) => first.time - second.time)
-    .map(({ time, tempC, rh }) => {
-      const measurement = { tempC: tempC ?? null, rh: rh ?? null };
-      return {
-        time,
-        key: `${measurement.tempC},${measurement.rh}`,
-        measurement,
-        hasAllFrames:
-          tempC !== undefined && (rh !== undefined || !tag.hasHumiditySensor),
-      };
-    });
-  return addIntervals(records, tag.intervalSeconds);
+  const samples = joinSamples(partialSamples).sort(
+    (first, second) => first.time - second.time,
+  );
+  return samples.map(({ time, tempC, rh }, index) => {
+    const measurement = { tempC: tempC ?? null, rh: rh ?? null };
+    return {
+      key: `${measurement.tempC},${measurement.rh}`,
+      time,
+      intervalSeconds: estimateIntervalSeconds(
+        samples,
+        index,
+        tag.intervalSeconds,
+      ),
+      measurement,
+      hasAllFrames:
+        tempC !== undefined && (rh !== undefined || !tag.hasHumiditySensor),
+    };
+  });
 }
 
 /** Moves the samples of a later RH read onto the times of a temperature read, and drops those logged since. */

@@ -5,6 +5,10 @@ const STEP_TOLERANCE_RATIO = 0.02;
 // Timestamps are whole seconds, so equal steps can differ by one.
 const STEP_ROUNDING_SECONDS = 1;
 
+interface TimedRecord {
+  time: EpochSeconds;
+}
+
 function isSameStep(firstSeconds: number, secondSeconds: number): boolean {
   const tolerance = STEP_ROUNDING_SECONDS + firstSeconds * STEP_TOLERANCE_RATIO;
   return (
@@ -12,22 +16,22 @@ function isSameStep(firstSeconds: number, secondSeconds: number): boolean {
   );
 }
 
+/** NaN, which equals no step, at either end of `records`. */
+function getStepBefore(records: TimedRecord[], index: number): number {
+  if (index < 1 || index >= records.length) return NaN;
+  return records[index].time - records[index - 1].time;
+}
+
 /** A step is regular when an adjacent step equals it; a gap or a clock jump is not. */
-function findRegularStep(times: EpochSeconds[], index: number): number | null {
-  const getStepBefore = (stepIndex: number): number =>
-    stepIndex >= 1 && stepIndex < times.length
-      ? times[stepIndex] - times[stepIndex - 1]
-      : NaN;
-  for (const stepIndex of [index, index + 1]) {
-    const step = getStepBefore(stepIndex);
-    const adjacentSteps = [
-      getStepBefore(stepIndex - 1),
-      getStepBefore(stepIndex + 1),
-    ];
-    if (adjacentSteps.some((adjacentStep) => isSameStep(step, adjacentStep)))
-      return step;
-  }
-  return null;
+function findRegularStepBefore(
+  records: TimedRecord[],
+  index: number,
+): number | null {
+  const step = getStepBefore(records, index);
+  const isRegular =
+    isSameStep(step, getStepBefore(records, index - 1)) ||
+    isSameStep(step, getStepBefore(records, index + 1));
+  return isRegular ? step : null;
 }
 
 /** Removes timer error, as in 301 s for a 5 min interval. */
@@ -39,17 +43,15 @@ function snapToMinutes(stepSeconds: number): number {
     : Math.ceil(stepSeconds);
 }
 
-/** Gives records (oldest first) that carry no interval their regular spacing, else `fallbackSeconds`. */
-export function addIntervals<T extends { time: EpochSeconds }>(
-  records: T[],
+/** For `records` (oldest first) that carry no interval: the regular spacing at `index`, else `fallbackSeconds`. */
+export function estimateIntervalSeconds(
+  records: TimedRecord[],
+  index: number,
   fallbackSeconds: number,
-): (T & { intervalSeconds: number })[] {
-  const times = records.map(({ time }) => time);
-  return records.map((record, index) => {
-    const step = findRegularStep(times, index) ?? fallbackSeconds;
-    return {
-      ...record,
-      intervalSeconds: Math.min(snapToMinutes(step), DAY_SECONDS),
-    };
-  });
+): number {
+  const step =
+    findRegularStepBefore(records, index) ??
+    findRegularStepBefore(records, index + 1) ??
+    fallbackSeconds;
+  return Math.min(snapToMinutes(step), DAY_SECONDS);
 }

@@ -1,0 +1,72 @@
+// The tag neither numbers its frames nor announces a count, so a loss has to be inferred.
+import type { RuuviRecord } from "@/services/bluetooth/drivers/ruuvi/logRecords";
+import {
+  type RuuviTag,
+  transferLog,
+} from "@/services/bluetooth/drivers/ruuvi/logTransfer";
+import { isConsecutive } from "@/services/bluetooth/drivers/shared/BatchWriter";
+import type { EpochSeconds, TimeRange } from "@/types/common.types";
+import { LoggerError } from "@/utils/loggerError";
+
+interface CompletedRead {
+  /** From the request's `since` to the time at which the read began. */
+  range: TimeRange;
+  records: RuuviRecord[];
+  hasAnchor: boolean;
+}
+
+export function hasGapBefore(records: RuuviRecord[], index: number): boolean {
+  return index > 0 && !isConsecutive(records[index - 1], records[index]);
+}
+
+function isUnbrokenSinceAnchor({
+  range,
+  records,
+  hasAnchor,
+}: CompletedRead): boolean {
+  if (!hasAnchor || records.some((_, index) => hasGapBefore(records, index)))
+    return false;
+  const newest = records[records.length - 1];
+  return range.to - newest.time < newest.intervalSeconds;
+}
+
+/** Reads only the temperature, which takes a third of the time. */
+async function countSamples(
+  tag: RuuviTag,
+  range: TimeRange,
+  signal: AbortSignal,
+): Promise<number> {
+  const times = new Set<EpochSeconds>();
+  await transferLog(
+    tag,
+    { endpoint: "tempC", since: range.from, signal },
+    ({ time }) => {
+      if (time <= range.to) times.add(time);
+    },
+  );
+  return times.size;
+}
+
+/** Rejects with malformedData. Where entire samples could be missing, a second read counts them. */
+export async function assertNoFrameLost(
+  tag: RuuviTag,
+  read: CompletedRead,
+  signal: AbortSignal,
+): Promise<void> {
+  const { range, records } = read;
+  const incompleteRecord = records.find(({ hasAllFrames }) => !hasAllFrames);
+  if (incompleteRecord) {
+    throw new LoggerError(
+      "malformedData",
+      `Sample at time ${incompleteRecord.time} lacks a frame`,
+    );
+  }
+  if (isUnbrokenSinceAnchor(read)) return;
+  const sampleCount = await countSamples(tag, range, signal);
+  if (sampleCount > records.length) {
+    throw new LoggerError(
+      "malformedData",
+      `Received ${records.length} samples; expected ${sampleCount}`,
+    );
+  }
+}
