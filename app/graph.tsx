@@ -54,7 +54,7 @@ export function GraphScreen({
         <QueryContent query={query}>
           {({ source, plot }) => (
             <>
-              <View className="-my-1.5 items-start">
+              <View className="-my-1.5">
                 <ChannelToggles
                   segments={source.scopeSegments}
                   filter={filter}

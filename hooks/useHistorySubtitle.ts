@@ -2,7 +2,11 @@ import type { HistorySource } from "@/database/historySource";
 import { useNow } from "@/hooks/useNow";
 import type { TimeRange } from "@/types/common.types";
 import { formatSelectedRange } from "@/utils/historyFilter";
+import { truncateText } from "@/utils/truncateText";
 import { joinMetadata } from "@/utils/valueFormat";
+
+// Leaves room for the dates in the two lines of a narrow header.
+const MAX_NAME_LENGTH = 24;
 
 /** "Kitchen · 31 Dec – 7 Jan" */
 export function useHistorySubtitle(
@@ -13,7 +17,7 @@ export function useHistorySubtitle(
   if (!source) return undefined;
   const range = zoomRange ?? source.range;
   return joinMetadata(
-    source.scopeName,
+    truncateText(source.scopeName, MAX_NAME_LENGTH),
     range && formatSelectedRange(zoomRange ?? source.filter.range, range, now),
   );
 }

@@ -12,8 +12,9 @@ import type { QuantityChart } from "@/types/chart.types";
 import type { TimeRange } from "@/types/common.types";
 import { formatChartTitle } from "@/utils/chart/chartText";
 
-const RH_CHART_HEIGHT = 200;
-const DEFAULT_CHART_HEIGHT = 150;
+const MIN_RH_CHART_HEIGHT = 200;
+const MIN_CHART_HEIGHT = 150;
+const MAX_ASPECT_RATIO = 3;
 
 interface ChartCardProps {
   chart: QuantityChart;
@@ -23,8 +24,9 @@ interface ChartCardProps {
 export function ChartCard({ chart, range }: ChartCardProps): ReactNode {
   const tempUnit = usePreference("tempUnit");
   const [width, setWidth] = useState(0);
-  const height =
-    chart.quantity === "rh" ? RH_CHART_HEIGHT : DEFAULT_CHART_HEIGHT;
+  const minHeight =
+    chart.quantity === "rh" ? MIN_RH_CHART_HEIGHT : MIN_CHART_HEIGHT;
+  const height = Math.max(minHeight, Math.round(width / MAX_ASPECT_RATIO));
   return (
     <Card testID={`chart-${chart.quantity}`} className="p-3.5">
       <AppText role="heading" variant="label" color="muted">
@@ -36,6 +38,7 @@ export function ChartCard({ chart, range }: ChartCardProps): ReactNode {
         ))}
       </View>
       <View
+        testID="plot-container"
         style={{ height }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >

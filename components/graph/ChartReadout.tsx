@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useGraphReadout } from "@/components/graph/GraphInteractionContext";
 import { AppText } from "@/components/shared/AppText";
@@ -10,53 +11,50 @@ import { CHANNEL_LABELS } from "@/constants/channels";
 import { useNow } from "@/hooks/useNow";
 import { usePreference } from "@/hooks/usePreference";
 import type { ChartLine, QuantityChart } from "@/types/chart.types";
-import type { SegmentReading } from "@/types/history.types";
-import type { TempUnit } from "@/types/preferences.types";
-import type { Quantity } from "@/types/reading.types";
 import { appendBreachMark } from "@/utils/breachMark";
 import { findLineReading } from "@/utils/chart/chartReadout";
 import { getQuantityLimits } from "@/utils/chart/chartThresholds";
 import { getBreachedBound } from "@/utils/limits";
 import { formatDateTime, formatTime } from "@/utils/timeFormat";
-import { formatValue } from "@/utils/valueFormat";
+import { truncateText } from "@/utils/truncateText";
+import { formatNumber, formatValue } from "@/utils/valueFormat";
 import { getQuantityValue } from "@/utils/woodMoisture";
 
-function createStripCell(
-  line: ChartLine,
-  reading: SegmentReading | null,
-  quantity: Quantity,
-  tempUnit: TempUnit,
-): StripCell {
-  const value = reading && getQuantityValue(reading, quantity);
-  const breachedBound =
-    reading &&
-    getBreachedBound(value, getQuantityLimits(reading.segment, quantity));
-  return {
-    label: CHANNEL_LABELS[line.channel],
-    value: appendBreachMark(
-      formatValue(value, quantity, tempUnit),
-      breachedBound,
-    ),
-    valueColor: breachedBound ? "danger" : "ink",
-    detail: line.isChannelShared ? line.loggerName : undefined,
-  };
-}
+const MAX_LOGGER_NAME_LENGTH = 20;
+// In a narrower window, a value with its unit and a breach mark wraps and shifts the charts during a drag.
+const MIN_WINDOW_WIDTH_FOR_UNITS = 360;
 
-export function ReadoutStrip({ chart }: { chart: QuantityChart }): ReactNode {
+export function ReadoutStrip({
+  chart: { quantity, lines },
+}: {
+  chart: QuantityChart;
+}): ReactNode {
   const readout = useGraphReadout();
   const tempUnit = usePreference("tempUnit");
-  return (
-    <ReadingsStrip
-      cells={chart.lines.map((line) =>
-        createStripCell(
-          line,
-          readout && findLineReading(readout, line),
-          chart.quantity,
-          tempUnit,
-        ),
-      )}
-    />
-  );
+  const { width } = useWindowDimensions();
+  const formatCellValue =
+    width < MIN_WINDOW_WIDTH_FOR_UNITS ? formatNumber : formatValue;
+
+  function createCell(line: ChartLine): StripCell {
+    const reading = readout && findLineReading(readout, line);
+    const value = reading && getQuantityValue(reading, quantity);
+    const breachedBound =
+      reading &&
+      getBreachedBound(value, getQuantityLimits(reading.segment, quantity));
+    return {
+      label: CHANNEL_LABELS[line.channel],
+      value: appendBreachMark(
+        formatCellValue(value, quantity, tempUnit),
+        breachedBound,
+      ),
+      valueColor: breachedBound ? "danger" : "ink",
+      detail: line.isChannelShared
+        ? truncateText(line.loggerName, MAX_LOGGER_NAME_LENGTH)
+        : undefined,
+    };
+  }
+
+  return <ReadingsStrip cells={lines.map(createCell)} />;
 }
 
 export function ReadoutTime(): ReactNode {

@@ -45,7 +45,7 @@ export const GraphCharts = memo(function GraphCharts({
       {estimateCharts.length > 0 && (
         <>
           <SectionTitle title="Estimates" />
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color="muted" className="-mt-3">
             Calculated from temperature and RH. Wood moisture is what wood would
             settle at, not a meter reading, and is left out for a concrete
             subfloor.

@@ -5,6 +5,9 @@ import { View } from "react-native";
 import { type Option, OptionSheet } from "@/components/shared/OptionSheet";
 import { TextButton } from "@/components/shared/TextButton";
 import type { SeriesSegment } from "@/types/reading.types";
+import { truncateText } from "@/utils/truncateText";
+
+const MAX_LABEL_LENGTH = 18;
 
 const ALL_LOGGERS_OPTION: Option<string | undefined> = {
   value: undefined,
@@ -36,9 +39,9 @@ export function LoggerFilter({
   const { label } =
     loggerOptions.find(({ value }) => value === loggerId) ?? ALL_LOGGERS_OPTION;
   return (
-    <View className="max-w-full">
+    <View className="max-w-full self-start">
       <TextButton
-        label={label}
+        label={truncateText(label, MAX_LABEL_LENGTH)}
         accessibleName={`Logger: ${label}`}
         icon={ListFilter}
         onPress={() => setIsSheetOpen(true)}

@@ -41,6 +41,7 @@ export function ReadingList({ view }: { view: ReadingListView }): ReactNode {
         />
       </View>
       <FlashList
+        tabIndex={0}
         data={readings}
         renderItem={renderRow}
         keyExtractor={getRowKey}

@@ -12,13 +12,15 @@ import { getBreachedBound } from "@/utils/limits";
 import { formatDateTime } from "@/utils/timeFormat";
 import { formatValue, joinMetadata } from "@/utils/valueFormat";
 
-const VALUE_COLUMNS_WIDTH = 168;
+const MIN_RH_COLUMN_WIDTH = 88;
 
 const QUALITY_NOTES: Record<ReadingQuality, string | null> = {
   ok: null,
   suspect: "Suspect: RH was outside 0–100",
   errorCode: "Sensor error: not in graphs or alerts",
 };
+
+const BREACH_DESCRIPTIONS = { min: "below the limit", max: "above the limit" };
 
 interface ReadingColumnsProps {
   time: ReactNode;
@@ -36,12 +38,14 @@ export function ReadingColumns({
   return (
     <View className="flex-row flex-wrap items-center justify-end">
       <View className="grow">{time}</View>
-      <View
-        className="max-w-full flex-row"
-        style={{ width: VALUE_COLUMNS_WIDTH * fontScale }}
-      >
-        <View className="flex-1 items-end">{temperature}</View>
-        <View className="flex-1 items-end">{rh}</View>
+      <View className="max-w-full flex-row flex-wrap justify-end">
+        {temperature}
+        <View
+          className="items-end"
+          style={{ minWidth: MIN_RH_COLUMN_WIDTH * fontScale }}
+        >
+          {rh}
+        </View>
       </View>
     </View>
   );
@@ -67,6 +71,11 @@ function ValueCell({
       className={`rounded-md px-1 py-0.5 ${breachedBound ? "bg-danger-wash" : "bg-transparent"}`}
     >
       <AppText
+        aria-label={
+          breachedBound
+            ? `${valueText}, ${BREACH_DESCRIPTIONS[breachedBound]}`
+            : undefined
+        }
         weight={breachedBound ? "semibold" : "regular"}
         color={breachedBound ? "danger" : plainColor}
         isNumeric
@@ -110,7 +119,11 @@ export const ReadingRow = memo(function ReadingRow({
           numberOfLines={1}
           className="flex-1"
         >
-          {joinMetadata(CHANNEL_LABELS[channel], segment.loggerName)}
+          {joinMetadata(
+            CHANNEL_LABELS[channel],
+            segment.loggerName,
+            reading.source === "live" && "live",
+          )}
         </AppText>
       </View>
       {!!noteText && (

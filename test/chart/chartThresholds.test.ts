@@ -103,6 +103,17 @@ test("the labels of close limits do not overlap", () => {
   expect(areBoundsOverlapping(second, third)).toBe(false);
 });
 
+test("a label moves below its line when a series runs above it", () => {
+  const geometry = createGeometry({
+    segments: [createSegment({ limits: { rh: { min: 30, max: 60 } } })],
+    runs: [createDailyRun([62, 62, 62, 62, 62, 62, 62])],
+  });
+
+  const [maxLabel] = getLabels(geometry, "threshold-label");
+
+  expect(maxLabel.y).toBeGreaterThan(geometry.layout.getY(60));
+});
+
 test("a threshold line spans only its placement", () => {
   const span = {
     from: START_TIME + 2 * DAY_SECONDS,

@@ -6,7 +6,7 @@ import {
 } from "@/utils/chart/chartLayout";
 import type { ChartShapes } from "@/utils/chart/chartShapes";
 import { listChartThresholds } from "@/utils/chart/chartThresholds";
-import { createSeriesPaths } from "@/utils/chart/seriesShapes";
+import { createSeriesShapes } from "@/utils/chart/seriesShapes";
 import { createThresholdShapes } from "@/utils/chart/thresholdShapes";
 
 export interface ChartGeometry extends ChartShapes {
@@ -21,8 +21,10 @@ export function createChartGeometry(options: ChartOptions): ChartGeometry {
     thresholds.map((threshold) => threshold.value),
   );
   const axisShapes = createAxisShapes(layout, options);
+  const seriesShapes = createSeriesShapes(layout, options);
   const thresholdShapes = createThresholdShapes(
     thresholds,
+    seriesShapes.bounds,
     layout,
     options.fontSize,
   );
@@ -31,7 +33,7 @@ export function createChartGeometry(options: ChartOptions): ChartGeometry {
     paths: [
       ...axisShapes.paths,
       ...thresholdShapes.paths,
-      ...createSeriesPaths(layout, options),
+      ...seriesShapes.paths,
     ],
     labels: [...axisShapes.labels, ...thresholdShapes.labels],
   };

@@ -1,6 +1,6 @@
 import { line as createLineGenerator } from "d3-shape";
 
-import type { PlottedLine } from "@/types/chart.types";
+import type { Bounds, PlottedLine } from "@/types/chart.types";
 import type { ChartLayout, ChartOptions } from "@/utils/chart/chartLayout";
 import type { ChartPath } from "@/utils/chart/chartShapes";
 import {
@@ -10,6 +10,15 @@ import {
 } from "@/utils/chart/lineStyles";
 
 type Coordinates = [x: number, y: number];
+
+interface SeriesShapes {
+  /** One path of lines and one of dots for each line, then all markers. */
+  paths: ChartPath[];
+  /** The areas that the lines pass through. */
+  bounds: Bounds[];
+}
+
+const MAX_BOUNDS_PER_RUN = 40;
 
 // A circle of radius 2 around the current point, as two arcs. Zero-length strokes do not render on every platform.
 const DOT_PATH_DATA = "m-2,0a2,2 0 1,0 4,0a2,2 0 1,0 -4,0";
@@ -60,28 +69,48 @@ function selectMarkerPoints(
   );
 }
 
-/** One path of lines and one of dots for each line, then all markers. */
-export function createSeriesPaths(
+/** Covers a run with at most MAX_BOUNDS_PER_RUN rectangles. */
+function listRunBounds(run: Coordinates[]): Bounds[] {
+  const chunkSize = Math.ceil(run.length / MAX_BOUNDS_PER_RUN);
+  const runBounds: Bounds[] = [];
+  for (let index = 0; index < run.length; index += chunkSize) {
+    const points = run.slice(index, index + chunkSize + 1);
+    const yCoordinates = points.map(([, y]) => y);
+    runBounds.push({
+      left: points[0][0],
+      right: points[points.length - 1][0],
+      top: Math.min(...yCoordinates),
+      bottom: Math.max(...yCoordinates),
+    });
+  }
+  return runBounds;
+}
+
+export function createSeriesShapes(
   { getX, getY }: ChartLayout,
   { lines, markersPerLine }: ChartOptions,
-): ChartPath[] {
-  const runPaths: ChartPath[] = [];
-  const markerPaths: ChartPath[] = [];
-  lines.forEach((line, index) => {
-    const runs = line.runs
+): SeriesShapes {
+  const runsByLine = lines.map((line) =>
+    line.runs
       .map((run) =>
         run.map(({ time, value }): Coordinates => [getX(time), getY(value)]),
       )
-      .map(collapseTinyRun);
-    const markerPoints = selectMarkerPoints(
-      runs.flat(),
+      .map(collapseTinyRun),
+  );
+  const runPaths = lines.flatMap((line, index) =>
+    createRunPaths(line, runsByLine[index]),
+  );
+  const markerPaths = lines.flatMap((line, index) => {
+    const phase = (index + 0.5) / lines.length;
+    const points = selectMarkerPoints(
+      runsByLine[index].flat(),
       markersPerLine,
-      (index + 0.5) / lines.length,
+      phase,
     );
-    runPaths.push(...createRunPaths(line, runs));
-    markerPaths.push(
-      ...markerPoints.map(([x, y]) => createMarkerPath(line, x, y)),
-    );
+    return points.map(([x, y]) => createMarkerPath(line, x, y));
   });
-  return [...runPaths, ...markerPaths];
+  return {
+    paths: [...runPaths, ...markerPaths],
+    bounds: runsByLine.flat().flatMap(listRunBounds),
+  };
 }

@@ -12,7 +12,7 @@ import {
 import type { ChartThreshold } from "@/utils/chart/chartThresholds";
 
 const LABEL_GAP = 4;
-const LABEL_SEARCH_STEP = 8;
+const LABEL_SEARCH_STEP = 12;
 
 function createThresholdPath(
   { value, spans }: ChartThreshold,
@@ -29,61 +29,89 @@ function createThresholdPath(
   };
 }
 
-/** From startX rightwards. Empty when the text is wider than the plot. */
-function listLabelOffsets(
-  startX: number,
-  textWidth: number,
-  plotArea: Bounds,
-): number[] {
-  const maxX = plotArea.right - textWidth;
-  if (maxX < plotArea.left) return [];
-  const offsets: number[] = [];
-  for (let x = Math.min(startX, maxX); x <= maxX; x += LABEL_SEARCH_STEP)
-    offsets.push(x);
-  return offsets;
+/** Always includes startX. */
+function listOffsets(startX: number, endX: number): number[] {
+  const stepCount = Math.max(
+    0,
+    Math.floor((endX - startX) / LABEL_SEARCH_STEP),
+  );
+  return Array.from(
+    { length: stepCount + 1 },
+    (_value, index) => startX + index * LABEL_SEARCH_STEP,
+  );
 }
 
-/** In order of preference: the longer text, the out-of-range side of the line, the start of the line. */
+/** In order of preference: the out-of-range side of the line, then the start of the line. */
 function listLabelCandidates(
-  { bound, value, spans, labelTexts }: ChartThreshold,
+  text: string,
+  { bound, value, spans }: ChartThreshold,
   { plotArea, getX, getY }: ChartLayout,
   fontSize: number,
 ): ChartLabel[] {
-  const startX = getX(spans[0].from) + LABEL_GAP;
   const aboveY = getY(value) - LABEL_GAP;
   const belowY = getY(value) + fontSize + 1;
   const baselines = bound === "max" ? [aboveY, belowY] : [belowY, aboveY];
-  return labelTexts.flatMap((text) => {
-    const textWidth = estimateTextWidth(text, fontSize);
-    return baselines.flatMap((y) =>
-      listLabelOffsets(startX, textWidth, plotArea).map((x) => ({
-        kind: "threshold-label",
-        text,
-        x: roundCoordinate(x),
-        y: roundCoordinate(y),
-        textAnchor: "start",
-        fill: "danger",
-      })),
-    );
-  });
+  const maxX = plotArea.right - estimateTextWidth(text, fontSize);
+  if (maxX < plotArea.left) return [];
+  const offsets = spans.flatMap(({ from, to }) =>
+    listOffsets(
+      Math.min(getX(from) + LABEL_GAP, maxX),
+      Math.min(getX(to), maxX),
+    ),
+  );
+  return baselines.flatMap((y) =>
+    offsets.map((x) => ({
+      kind: "threshold-label",
+      text,
+      x: roundCoordinate(x),
+      y: roundCoordinate(y),
+      textAnchor: "start",
+      fill: "danger",
+    })),
+  );
 }
 
-/** A threshold whose label has no free position keeps its line and loses the label. */
+/** Returns the first of the candidates that cover the fewest obstacles. */
+function selectClearestLabel(
+  candidates: ChartLabel[],
+  obstacles: Bounds[],
+  fontSize: number,
+): ChartLabel {
+  const overlapCounts = candidates.map((label) =>
+    countOverlaps(label, obstacles, fontSize),
+  );
+  return candidates[overlapCounts.indexOf(Math.min(...overlapCounts))];
+}
+
+function countOverlaps(
+  label: ChartLabel,
+  obstacles: Bounds[],
+  fontSize: number,
+): number {
+  const labelBounds = getLabelBounds(label, fontSize);
+  return obstacles.filter((bounds) => areBoundsOverlapping(bounds, labelBounds))
+    .length;
+}
+
+/** Labels avoid seriesBounds where they can and never overlap each other; one with no free position is left out. */
 export function createThresholdShapes(
   thresholds: ChartThreshold[],
+  seriesBounds: Bounds[],
   layout: ChartLayout,
   fontSize: number,
 ): ChartShapes {
   const labels: ChartLabel[] = [];
   for (const threshold of thresholds) {
     const usedBounds = labels.map((label) => getLabelBounds(label, fontSize));
-    const label = listLabelCandidates(threshold, layout, fontSize).find(
-      (candidate) =>
-        !usedBounds.some((bounds) =>
-          areBoundsOverlapping(bounds, getLabelBounds(candidate, fontSize)),
+    const freeCandidates = threshold.labelTexts
+      .map((text) =>
+        listLabelCandidates(text, threshold, layout, fontSize).filter(
+          (label) => countOverlaps(label, usedBounds, fontSize) === 0,
         ),
-    );
-    if (label) labels.push(label);
+      )
+      .find((candidates) => candidates.length > 0);
+    if (freeCandidates)
+      labels.push(selectClearestLabel(freeCandidates, seriesBounds, fontSize));
   }
   return {
     paths: thresholds.map((threshold) =>
