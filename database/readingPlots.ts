@@ -1,14 +1,16 @@
 import type { DatabaseHandle } from "@/database/connection";
-import { readPlotPoints } from "@/database/plotPoints";
-import { type RangePart, splitIntoParts } from "@/database/rangeParts";
+import {
+  type PlotData,
+  readRawPlotData,
+  readRollupPlotData,
+} from "@/database/plotData";
 import {
   clipToSegment,
   countReadingsUpTo,
   type SeriesRange,
 } from "@/database/readingRows";
-import { listRollups } from "@/database/rollups";
 import type { TimeRange } from "@/types/common.types";
-import type { SegmentPlot, TimedValue } from "@/types/history.types";
+import type { PlotLine, SegmentPlot } from "@/types/history.types";
 import type { Quantity, SeriesSegment } from "@/types/reading.types";
 import {
   chooseBucketSeconds,
@@ -17,18 +19,7 @@ import {
   selectBucketExtremes,
   splitAtGaps,
 } from "@/utils/history/plotLines";
-import {
-  listGapsBetween,
-  listRunsWithQuantity,
-  type ReadingRun,
-} from "@/utils/history/readingRuns";
-import { mergeRollups } from "@/utils/history/rollup";
-import {
-  expandToBuckets,
-  LEVEL_SECONDS,
-  RAW_LEVEL,
-  TOP_LEVEL,
-} from "@/utils/history/rollupLevels";
+import { RAW_LEVEL } from "@/utils/history/rollupLevels";
 
 /** Whether the ranges of one series together have too many points. `counts` has one entry for each range. */
 function exceedsPointLimit(
@@ -42,50 +33,36 @@ function exceedsPointLimit(
   return seriesCount > MAX_POINT_COUNT;
 }
 
-/** A series with few enough readings is read raw, so that each of them is plotted. */
-async function choosePlotParts(
+/** A series with few enough readings is read raw on any axis, so that each of them is plotted. */
+async function readPlotData(
   db: DatabaseHandle,
   ranges: SeriesRange[],
   axis: TimeRange,
-): Promise<RangePart[][]> {
+  quantities: readonly Quantity[],
+): Promise<PlotData[][]> {
   const level = choosePlotLevel(axis);
-  if (level === RAW_LEVEL)
-    return ranges.map((range) => splitIntoParts(range, level));
+  if (level === RAW_LEVEL) return readRawPlotData(db, ranges, quantities);
   const counts = await countReadingsUpTo(db, ranges, MAX_POINT_COUNT + 1);
-  return ranges.map((range) => {
-    const isDense = exceedsPointLimit(range.seriesId, ranges, counts);
-    return splitIntoParts(range, isDense ? level : RAW_LEVEL);
-  });
+  const levels = ranges.map(({ seriesId }) =>
+    exceedsPointLimit(seriesId, ranges, counts) ? level : RAW_LEVEL,
+  );
+  return readRollupPlotData(db, ranges, levels, quantities);
 }
 
-/** Returns the runs of the top-level rollups that overlap each range. A gap outside it breaks no line. */
-async function listSurroundingRuns(
-  db: DatabaseHandle,
-  ranges: SeriesRange[],
-): Promise<ReadingRun[][]> {
-  const expandedRanges = ranges.map(({ seriesId, from, to }) => ({
-    seriesId,
-    ...expandToBuckets({ from, to }, LEVEL_SECONDS[TOP_LEVEL]),
-  }));
-  const results = await listRollups(db, expandedRanges, []);
-  return results.map((rollups) => mergeRollups(rollups, []).runs);
-}
-
-/** Reduces the points of one quantity, given for each range, to MAX_POINT_COUNT a series. */
-function downsamplePoints(
-  pointsByRange: TimedValue[][],
+/** Returns the lines of one quantity for each range. */
+function createLines(
+  dataByRange: PlotData[],
   ranges: SeriesRange[],
   axis: TimeRange,
-): TimedValue[][] {
-  const counts = pointsByRange.map((points) => points.length);
-  return pointsByRange.map((points, index) => {
+): PlotLine[][] {
+  const counts = dataByRange.map(({ points }) => points.length);
+  return dataByRange.map(({ points, gaps }, index) => {
     const { seriesId } = ranges[index];
-    if (!exceedsPointLimit(seriesId, ranges, counts)) return points;
+    if (!exceedsPointLimit(seriesId, ranges, counts))
+      return splitAtGaps(points, gaps);
     const seriesRanges = ranges.filter((range) => range.seriesId === seriesId);
-    return selectBucketExtremes(
-      points,
-      chooseBucketSeconds(axis, seriesRanges),
-    );
+    const bucketSeconds = chooseBucketSeconds(axis, seriesRanges);
+    return splitAtGaps(selectBucketExtremes(points, bucketSeconds), gaps);
   });
 }
 
@@ -100,19 +77,15 @@ export async function getSegmentPlots(
   quantities: readonly Quantity[],
 ): Promise<SegmentPlot[]> {
   const ranges = segments.map((segment) => clipToSegment(axis, segment));
-  const partsByRange = await choosePlotParts(db, ranges, axis);
-  const results = await readPlotPoints(db, partsByRange, quantities);
-  const runsByRange = await listSurroundingRuns(db, ranges);
-
+  const results = await readPlotData(db, ranges, axis, quantities);
   const plots = segments.map((segment): SegmentPlot => ({
     segment,
     lines: {},
   }));
   quantities.forEach((quantity, quantityIndex) => {
-    const pointsByRange = results.map((points) => points[quantityIndex]);
-    downsamplePoints(pointsByRange, ranges, axis).forEach((points, index) => {
-      const runs = listRunsWithQuantity(runsByRange[index], quantity);
-      plots[index].lines[quantity] = splitAtGaps(points, listGapsBetween(runs));
+    const dataByRange = results.map((result) => result[quantityIndex]);
+    createLines(dataByRange, ranges, axis).forEach((lines, index) => {
+      plots[index].lines[quantity] = lines;
     });
   });
   return plots;
