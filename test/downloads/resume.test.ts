@@ -110,7 +110,7 @@ test("when records 101 to 200 are lost, the next request starts at 101", async (
 });
 
 test.each(["repeatedFrame", "truncatedFrame", "unknownFrame"] as const)(
-  "a download with a %s fault stores each record once",
+  "each record is stored once despite the fault %s",
   async (kind) => {
     const { logger, download, readTimes, listTrueTimes } =
       await createDownloadFixture();

@@ -13,7 +13,6 @@ import { readStatus } from "@/services/bluetooth/drivers/openProfile/commands";
 import type { FrameQueue } from "@/services/bluetooth/FrameQueue";
 import {
   type DriverContext,
-  type DriverRecord,
   type HistoryRequest,
   MAX_BATCH_RECORD_COUNT,
 } from "@/services/bluetooth/LoggerDriver";
