@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod/mini";
 
 import {
   ANCHOR_LENGTH,
@@ -20,14 +20,14 @@ import { throwIfAborted } from "@/utils/errors";
 const MAX_CONSECUTIVE_STEP_INTERVALS = 1.5;
 
 const bookmarkSchema = z.object({
-  keys: z.array(z.string()).min(1),
+  keys: z.array(z.string()).check(z.minLength(1)),
   time: z.number(),
-  intervalSeconds: z.number().positive(),
+  intervalSeconds: z.number().check(z.positive()),
   isTimeEstimated: z.boolean(),
   /** The number of records saved since the last download that started at the log's oldest record. */
   savedCount: z.number(),
   /** The logPosition of the clock reading that preceded the last saved record. */
-  clockLogPosition: z.string().nullable(),
+  clockLogPosition: z.nullable(z.string()),
 });
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;
