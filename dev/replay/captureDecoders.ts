@@ -8,7 +8,7 @@ import * as sensirion from "@/services/bluetooth/drivers/sensirion/codec";
 import type { EpochSeconds } from "@/types/common.types";
 import type { Measurement } from "@/types/reading.types";
 
-export interface DecodedHistory {
+interface DecodedHistory {
   model: "ruuviTag" | "sensirion" | "pvvx";
   /** In wire order. */
   records: (Measurement & { time?: EpochSeconds; ageMs?: number })[];

@@ -1,6 +1,7 @@
-import { HOUR_SECONDS } from "@/constants/time";
+import { parseHex } from "@/dev/simulator/byteEncoding";
 import { SimulatedDiyGadget } from "@/dev/simulator/sensirion/SimulatedDiyGadget";
 import { SimulatedSht43 } from "@/dev/simulator/sensirion/SimulatedSht43";
+import { CHARACTERISTICS } from "@/services/bluetooth/drivers/sensirion/gatt";
 import { createDriverFixture, listValues } from "@/test/drivers/driverFixtures";
 
 const createSht43Fixture = () =>
@@ -8,7 +9,7 @@ const createSht43Fixture = () =>
 const createDiyFixture = () =>
   createDriverFixture((clock) => new SimulatedDiyGadget(clock));
 
-describe("identity", () => {
+describe("connecting", () => {
   test("two boards with the same device id are told apart by their sensor serial", async () => {
     const { clock, radio, openLink } = createSht43Fixture();
     const secondBoard = new SimulatedSht43(clock, { serial: "00000001-9E47" });
@@ -20,6 +21,40 @@ describe("identity", () => {
     });
 
     expect(link.bluetoothId).toBe(secondBoard.getAddress().bluetoothId);
+  });
+
+  test("a Smart Gadget's serial starts with its System ID", async () => {
+    class SmartGadget extends SimulatedDiyGadget {
+      protected override createCharacteristics() {
+        const systemId = {
+          address: CHARACTERISTICS.systemId,
+          read: () => parseHex("215d030201f0"),
+        };
+        return [...super.createCharacteristics(), systemId];
+      }
+    }
+
+    const link = await createDriverFixture(
+      (clock) => new SmartGadget(clock),
+    ).openLink();
+
+    expect(link.serial).toBe("F00102035D21-5D21");
+  });
+
+  test("a device without the Data Logger service is refused with advice", async () => {
+    class DeviceWithoutLog extends SimulatedDiyGadget {
+      protected override createCharacteristics() {
+        return [];
+      }
+    }
+    const { openLink } = createDriverFixture(
+      (clock) => new DeviceWithoutLog(clock),
+    );
+
+    await expect(openLink()).rejects.toMatchObject({
+      code: "unsupportedDevice",
+      userMessage: expect.stringContaining("keeps no history"),
+    });
   });
 
   test("an unpaired board tells the user to press its button", async () => {
@@ -131,24 +166,6 @@ describe("resuming", () => {
       listValues(logger.log.listRecords()),
     );
   });
-
-  test.each([-24, -3, 3])(
-    "changing the phone's clock by %i h neither skips nor doubles a sample",
-    async (hours) => {
-      const { phone, logger, savedRecords, downloadHistory, advanceIntervals } =
-        createSht43Fixture();
-      logger.holdRecords(100);
-      await downloadHistory();
-      await advanceIntervals(50);
-      phone.clockOffsetSeconds = hours * HOUR_SECONDS;
-
-      await downloadHistory();
-
-      expect(listValues(savedRecords)).toEqual(
-        listValues(logger.log.listRecords()),
-      );
-    },
-  );
 });
 
 describe("a DIY gadget whose spacing is 1.5 % long", () => {

@@ -26,7 +26,7 @@ import type { Clock } from "@/types/ports.types";
 const BLOCK_SAMPLE_COUNT = 250;
 const FLASH_SLOT_COUNT = 14;
 
-export interface LogRequest {
+interface LogRequest {
   endpoint: number;
   now: number;
   since: number;

@@ -8,7 +8,7 @@ import type { Advertisement } from "@/types/radio.types";
 import type { Measurement } from "@/types/reading.types";
 
 export const BTHOME_UUID = expandUuid("fcd2");
-export const ENVIRONMENTAL_SENSING_UUID = expandUuid("181a");
+const ENVIRONMENTAL_SENSING_UUID = expandUuid("181a");
 
 const ATC1441_LENGTH = 13;
 // Older firmware omits the last byte, which holds flags.

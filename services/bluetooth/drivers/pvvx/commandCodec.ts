@@ -56,7 +56,7 @@ export interface Config {
   bytes: Uint8Array;
 }
 
-export interface ClockReply {
+interface ClockReply {
   time: EpochSeconds;
   /** 0 after a reboot. Null on builds that do not report it. */
   lastSetTime: EpochSeconds | null;
