@@ -52,7 +52,7 @@ export function LiveChannelCard({
 
   return (
     <Card testID={`live-${channel}`} className="gap-2.5 p-3.5">
-      <View className="min-h-7 flex-row flex-wrap items-center gap-1.5">
+      <View className="min-h-7 flex-row flex-wrap items-center justify-end gap-1.5">
         <ColorDot color={channel} />
         <AppText role="heading" variant="label" color="muted" className="grow">
           {CHANNEL_LABELS[channel]}

@@ -1,3 +1,5 @@
+import { findScannedLogger } from "@/database/scannedLoggers";
+import { SIMULATED_LOGGER_FACTORIES } from "@/dev/simulator/simulatedLoggerTable";
 import { createTestServices, type TestApp } from "@/test/support/testServices";
 import { LoggerError } from "@/utils/loggerError";
 
@@ -135,3 +137,37 @@ test("pauses while the app is in the background", async () => {
   app.ports.device.setForeground(true);
   expect(await countUpdates(2_000)).toBeGreaterThan(0);
 });
+
+describe.each(Object.entries(SIMULATED_LOGGER_FACTORIES))(
+  "a scanned %s logger, once added,",
+  (_kind, createLogger) => {
+    async function addScanResult() {
+      app.radio.loggers.splice(0, Infinity, createLogger(app.clock));
+      const stopScan = await startScan();
+      const [result] = listResults();
+      stopScan();
+      const logger = await app.clock.runUntilSettled(
+        app.services.links.addLogger(result, new AbortController().signal),
+      );
+      return { result, logger };
+    }
+
+    test("is matched to its scan result", async () => {
+      const { result, logger } = await addScanResult();
+      expect(
+        await app.services.database.read((db) => findScannedLogger(db, result)),
+      ).toEqual(logger);
+    });
+
+    test("delivers live values", async () => {
+      const { logger } = await addScanResult();
+      app.services.links.holdLinks([logger.id], "single");
+      await app.clock.advance(15_000);
+      const [liveValue] = Object.values(app.services.live.store.getState());
+      expect(liveValue).toMatchObject({
+        rh: expect.any(Number),
+        tempC: expect.any(Number),
+      });
+    });
+  },
+);
