@@ -29,6 +29,8 @@ const LOGGER_ERROR_CODES: Partial<Record<BleErrorCode, LoggerErrorCode>> = {
 
 // While connecting, each of these means that no device answers to the Bluetooth id.
 const UNREACHABLE_DEVICE_CODES = [
+  // Android's result for an id that is not a MAC address.
+  BleErrorCode.UnknownError,
   // Android can report its connect timeout as a cancellation.
   BleErrorCode.OperationCancelled,
   BleErrorCode.OperationTimedOut,
