@@ -75,7 +75,7 @@ export function Sheet({
       }}
       onClose={handleClose}
     >
-      <View className="w-full max-w-3xl gap-4 self-center px-4 pb-4 pt-3">
+      <View className="mx-auto w-full max-w-3xl gap-4 px-4 pb-4 pt-3">
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={{ maxHeight: windowHeight * MAX_CONTENT_HEIGHT_RATIO }}
