@@ -40,6 +40,10 @@ const iconBarrelRestriction = {
   allowTypeImports: true,
   message: "Import lucide-react-native/icons/<name>; the barrel adds 2.6 MB.",
 };
+const zodEntryRestriction = {
+  regex: "^zod(?!/v3$)",
+  message: "Import zod/v3; each other entry point adds 0.55 MB of locales.",
+};
 const reactRestriction = {
   group: ["react", "react-native"],
   message: "This layer is plain TypeScript and must run in Node.",
@@ -106,7 +110,13 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/no-restricted-imports": [
         "error",
-        { patterns: [devicePackageRestriction, iconBarrelRestriction] },
+        {
+          patterns: [
+            devicePackageRestriction,
+            iconBarrelRestriction,
+            zodEntryRestriction,
+          ],
+        },
       ],
     },
   },
@@ -116,7 +126,13 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/no-restricted-imports": [
         "error",
-        { patterns: [devicePackageRestriction, reactRestriction] },
+        {
+          patterns: [
+            devicePackageRestriction,
+            reactRestriction,
+            zodEntryRestriction,
+          ],
+        },
       ],
     },
   },

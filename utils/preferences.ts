@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import type { Preferences, TempUnit } from "@/types/preferences.types";
 
@@ -8,13 +8,12 @@ export function parsePreferences(
   defaultTempUnit: TempUnit,
 ): Preferences {
   const schema = z.object({
-    tempUnit: z.catch(z.enum(["C", "F"]), defaultTempUnit),
-    notificationsEnabled: z.catch(z.boolean(), true),
-    reportAuthor: z.catch(
-      z.object({ name: z.string(), company: z.string(), contact: z.string() }),
-      { name: "", company: "", contact: "" },
-    ),
-    lastBackupAt: z.catch(z.nullable(z.int()), null),
+    tempUnit: z.enum(["C", "F"]).catch(defaultTempUnit),
+    notificationsEnabled: z.boolean().catch(true),
+    reportAuthor: z
+      .object({ name: z.string(), company: z.string(), contact: z.string() })
+      .catch({ name: "", company: "", contact: "" }),
+    lastBackupAt: z.number().int().nullable().catch(null),
   });
-  return z.catch(schema, schema.parse({})).parse(value);
+  return schema.catch(schema.parse({})).parse(value);
 }
