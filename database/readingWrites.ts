@@ -25,6 +25,7 @@ async function insertRows(
   rows: ReadingRow[],
 ): Promise<void> {
   if (rows.length === 0) return;
+  // Without the WHERE clause, SQLite would parse ON as the start of a join constraint.
   await db.execute(
     `INSERT INTO readings (series_id, ${READING_COLUMNS})
      SELECT ${seriesId}, * FROM (${formatValuesClause(rows)}) WHERE TRUE
@@ -82,7 +83,29 @@ async function extendToAdjacentDownloads(
   };
 }
 
-/** Inserts a batch in any order and deletes the live readings that downloaded ones now cover. */
+/** Deletes the live readings around `span` that downloaded ones cover, and rebuilds the rollups there. */
+async function reconcileSpan(
+  db: DatabaseHandle,
+  seriesId: number,
+  span: TimeRange,
+): Promise<void> {
+  const extendedSpan = await extendToAdjacentDownloads(db, seriesId, span);
+  const hours = expandToHours(seriesId, extendedSpan);
+  const [readings] = await scanReadings(db, [hours]);
+  const coveredSeqs = new Set(
+    listCoveredLiveReadings(readings).map(({ seq }) => seq),
+  );
+  if (coveredSeqs.size > 0) {
+    await db.execute(
+      `DELETE FROM readings WHERE series_id = ? AND seq IN (${[...coveredSeqs].join()})`,
+      [seriesId],
+    );
+  }
+  const remainingReadings = readings.filter(({ seq }) => !coveredSeqs.has(seq));
+  await replaceRollups(db, hours, remainingReadings);
+}
+
+/** Inserts a batch, in any order, in place of the live readings that it covers. */
 export async function saveDownloadedReadings(
   db: DatabaseHandle,
   seriesId: number,
@@ -90,27 +113,11 @@ export async function saveDownloadedReadings(
 ): Promise<void> {
   const rows = readings.map(encodeReading);
   await insertRows(db, seriesId, rows);
-  for (const batchSpan of listOccupiedSpans(rows)) {
-    const span = await extendToAdjacentDownloads(db, seriesId, batchSpan);
-    const hours = expandToHours(seriesId, span);
-    const [storedReadings] = await scanReadings(db, [hours]);
-    const coveredSeqs = new Set(
-      listCoveredLiveReadings(storedReadings).map((reading) => reading.seq),
-    );
-    if (coveredSeqs.size > 0) {
-      await db.execute(
-        `DELETE FROM readings WHERE series_id = ? AND seq IN (${[...coveredSeqs].join()})`,
-        [seriesId],
-      );
-    }
-    const remainingReadings = storedReadings.filter(
-      ({ seq }) => !coveredSeqs.has(seq),
-    );
-    await replaceRollups(db, hours, remainingReadings);
-  }
+  for (const span of listOccupiedSpans(rows))
+    await reconcileSpan(db, seriesId, span);
 }
 
-/** Stores the measurement unless another live reading lies less than `intervalSeconds` from it. */
+/** Stores the measurement unless a download covers it or another live reading lies less than `intervalSeconds` from it. */
 export async function saveLiveReading(
   db: DatabaseHandle,
   seriesId: number,
@@ -139,7 +146,7 @@ export async function saveLiveReading(
     isTimeEstimated: false,
   };
   await insertRows(db, seriesId, [encodeReading(reading)]);
-  await rebuildRollups(db, seriesId, { from: recordedAt, to: recordedAt + 1 });
+  await reconcileSpan(db, seriesId, { from: recordedAt, to: recordedAt + 1 });
 }
 
 /** Inserts rows exactly as given. A restore calls this once for each chunk of a few thousand rows. */

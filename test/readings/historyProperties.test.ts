@@ -36,9 +36,10 @@ function assertForHistories(
   checkHistory: (history: StoredHistory) => Promise<void>,
 ) {
   return fc.assert(
-    fc.asyncProperty(historyArbitrary, async (history) =>
-      checkHistory(await storeHistory(history)),
-    ),
+    fc.asyncProperty(historyArbitrary, async (history) => {
+      const storedHistory = await storeHistory(history);
+      await checkHistory(storedHistory).finally(storedHistory.closeDatabase);
+    }),
     { seed: 20260105, numRuns: 12 },
   );
 }

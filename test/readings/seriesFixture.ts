@@ -1,21 +1,18 @@
-import type { Database } from "@/database/Database";
+import { Database } from "@/database/Database";
 import {
   saveDownloadedReadings,
   saveLiveReading,
 } from "@/database/readingWrites";
 import { listSeriesSegments } from "@/database/seriesSegments";
-import {
-  openTestDatabase,
-  parseTime,
-  seedLogger,
-} from "@/test/support/databaseFixtures";
+import { parseTime, seedLogger } from "@/test/support/databaseFixtures";
+import { openSqlJsConnection } from "@/test/support/sqlJsConnection";
 import { listStoredReadings } from "@/test/support/storedReadings";
 import type { LoggerModel } from "@/types/logger.types";
 import type { NewReading, SeriesSegment } from "@/types/reading.types";
 import { normalizeMeasurement } from "@/utils/readingIntake";
 
 export const START_TIME = parseTime("2026-01-05T00:00:00Z");
-export const DEFAULT_INTERVAL_SECONDS = 900;
+const DEFAULT_INTERVAL_SECONDS = 900;
 
 let lastSeq = 0;
 
@@ -47,42 +44,38 @@ export function getReadingTime(index: number) {
   return START_TIME + index * DEFAULT_INTERVAL_SECONDS;
 }
 
-async function createSeriesFixture(database: Database, segment: SeriesSegment) {
-  const { seriesId } = segment;
+/** Opens a database with one logger, and returns a fixture for each of its series. */
+export async function openLoggerSeries(model: LoggerModel = "ambientV2") {
+  const connection = await openSqlJsConnection();
+  const database = await Database.open(connection);
+  const { id: loggerId } = await seedLogger(database, { model });
   // Tests run one query at a time, so the handle can outlive the read lock.
   const db = await database.read(async (handle) => handle);
-  return {
+  const segments = await listSeriesSegments(db, { kind: "logger", loggerId });
+  return segments.map((segment) => ({
     db,
     segment,
     saveDownload: (readings: NewReading[]) =>
-      database.write(() => saveDownloadedReadings(db, seriesId, readings)),
-    saveLive: (
-      recordedAt: number,
-      rh: number,
-      intervalSeconds = DEFAULT_INTERVAL_SECONDS,
-    ) => {
+      database.write(() =>
+        saveDownloadedReadings(db, segment.seriesId, readings),
+      ),
+    saveLive: (recordedAt: number, rh: number) => {
       const measurement = {
         ...normalizeMeasurement({ tempC: 21, rh }),
         recordedAt,
       };
       return database.write(() =>
-        saveLiveReading(db, seriesId, measurement, intervalSeconds),
+        saveLiveReading(
+          db,
+          segment.seriesId,
+          measurement,
+          DEFAULT_INTERVAL_SECONDS,
+        ),
       );
     },
-    listReadings: () => listStoredReadings(db, seriesId),
-  };
-}
-
-/** Opens a database with one logger, and returns a fixture for each of its series. */
-export async function openLoggerSeries(model: LoggerModel = "ambientV2") {
-  const database = await openTestDatabase();
-  const logger = await seedLogger(database, { model });
-  const segments = await database.read((db) =>
-    listSeriesSegments(db, { kind: "logger", loggerId: logger.id }),
-  );
-  return Promise.all(
-    segments.map((segment) => createSeriesFixture(database, segment)),
-  );
+    listReadings: () => listStoredReadings(db, segment.seriesId),
+    closeDatabase: () => connection.sqlite.close(),
+  }));
 }
 
 /** Opens a database with one series that holds `readings`. */
