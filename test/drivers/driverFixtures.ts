@@ -132,6 +132,7 @@ export function createDriverFixture<Logger extends SimulatedLogger>(
     phone,
     radio,
     logger,
+    cursor,
     savedRecords,
     losses,
     progressReports,

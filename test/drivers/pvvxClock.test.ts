@@ -58,6 +58,17 @@ test("an offset read on an earlier connection corrects only the records before i
   ]);
 });
 
+test("records are exact although the reading after setting the clock was not stored", async () => {
+  const { logger, cursor, advanceIntervals, connectBriefly, evaluateTimes } =
+    createFixture();
+  logger.setClockOffset(3 * HOUR_SECONDS);
+  await connectBriefly();
+  cursor.clockReadings.pop();
+  await advanceIntervals(10);
+
+  expect(await evaluateTimes()).toEqual(Array(10).fill(EXACT));
+});
+
 test("drift since the clock was set is removed", async () => {
   const { logger, advanceIntervals, connectBriefly, evaluateTimes } =
     createFixture();

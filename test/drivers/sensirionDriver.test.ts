@@ -33,10 +33,12 @@ describe("connecting", () => {
         return [...super.createCharacteristics(), systemId];
       }
     }
-
-    const link = await createDriverFixture(
+    const { scanLoggers, openLink } = createDriverFixture(
       (clock) => new SmartGadget(clock),
-    ).openLink();
+    );
+    const [found] = await scanLoggers();
+
+    const link = await openLink(found);
 
     expect(link.serial).toBe("F00102035D21-5D21");
   });

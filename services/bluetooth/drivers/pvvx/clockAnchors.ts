@@ -1,21 +1,29 @@
 // Decides which of a span's two clock readings apply to each of its records.
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
 import type { ClockSpan } from "@/services/bluetooth/drivers/pvvx/clockSpans";
 import {
   isClockContinuous,
   parseLogPosition,
 } from "@/services/bluetooth/drivers/pvvx/logPosition";
 import type { LogRecord } from "@/services/bluetooth/drivers/shared/BatchWriter";
-import type { ClockAnchors } from "@/types/transport.types";
+import type { EpochSeconds } from "@/types/common.types";
+import type { ClockAnchors, ClockReading } from "@/types/transport.types";
 
 export const MAX_DRIFT_PPM = 100;
 
 // Timestamps are whole seconds, so regular steps differ by less than this.
 const MIN_STEP_DEVIATION_SECONDS = 3;
+/** The longest time between reading the clock and setting it. */
+const MAX_SET_DELAY_SECONDS = 30;
 
 type AnchorLookup = (
   record: LogRecord,
   index: number,
 ) => Omit<ClockAnchors, "maxDriftPpm">;
+
+function isSetDelay(seconds: number): boolean {
+  return seconds >= 0 && seconds <= MAX_SET_DELAY_SECONDS;
+}
 
 /** Each index i at which the clock went back just before records[i]; records.length stands for `after`. */
 function listBackwardJumps({ before, after, records }: ClockSpan): number[] {
@@ -47,6 +55,23 @@ function estimateRebootIndex(records: LogRecord[]): number {
   return stepIndex === -1 ? records.length : stepIndex + 1;
 }
 
+/**
+ * When the last setting of the clock was the app's own, just after `before`, returns the reading at
+ * that moment. This covers a connection that ended before the reading after the setting was stored.
+ */
+function inferReadingAtOwnSet(
+  { before, records }: ClockSpan,
+  lastSetTime: EpochSeconds | null,
+): ClockReading | null {
+  if (!before || !lastSetTime || !isSetDelay(lastSetTime - before.phoneTime))
+    return null;
+  const wasClockWrong =
+    Math.abs(before.loggerTime - before.phoneTime) > CLOCK_TOLERANCE_SECONDS;
+  const canPrecedeSet = isSetDelay(records[0].time - before.loggerTime);
+  if (wasClockWrong && canPrecedeSet) return null;
+  return { ...before, phoneTime: lastSetTime, loggerTime: lastSetTime };
+}
+
 function createAnchorLookup(span: ClockSpan): AnchorLookup {
   const { before, after, records } = span;
   // Records after the last reading were logged during this connection.
@@ -55,6 +80,11 @@ function createAnchorLookup(span: ClockSpan): AnchorLookup {
   }
 
   const { lastSetTime } = parseLogPosition(after);
+  const readingAtSet = inferReadingAtOwnSet(span, lastSetTime);
+  if (readingAtSet) {
+    return () => ({ before: readingAtSet, after, hasUnlocatedJump: false });
+  }
+
   const jumpIndexes = listBackwardJumps(span);
   const hasHiddenReboot = lastSetTime === 0 && jumpIndexes.length === 0;
   if (before && hasHiddenReboot) jumpIndexes.push(estimateRebootIndex(records));

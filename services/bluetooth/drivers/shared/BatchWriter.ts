@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import {
   ANCHOR_LENGTH,
@@ -20,14 +20,14 @@ import { throwIfAborted } from "@/utils/errors";
 const MAX_CONSECUTIVE_STEP_INTERVALS = 1.5;
 
 const bookmarkSchema = z.object({
-  keys: z.array(z.string()).check(z.minLength(1)),
+  keys: z.array(z.string()).min(1),
   time: z.number(),
-  intervalSeconds: z.number().check(z.positive()),
+  intervalSeconds: z.number().positive(),
   isTimeEstimated: z.boolean(),
   /** The number of records saved since the last download that started at the log's oldest record. */
   savedCount: z.number(),
   /** The logPosition of the clock reading that preceded the last saved record. */
-  clockLogPosition: z.nullable(z.string()),
+  clockLogPosition: z.string().nullable(),
 });
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;
