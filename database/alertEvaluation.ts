@@ -4,9 +4,17 @@ import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
 import { listBreaches, saveTimeline } from "@/database/breaches";
 import type { DatabaseHandle } from "@/database/connection";
 import { listSeriesSegments } from "@/database/seriesSegments";
-import type { AlertRuleResult, Breach } from "@/types/alert.types";
+import type {
+  AlertRuleResult,
+  Breach,
+  BreachNotice,
+} from "@/types/alert.types";
 import type { ReadingSource, SeriesSegment } from "@/types/reading.types";
-import { type AlertReading, evaluateReadings } from "@/utils/alerts/alertRule";
+import {
+  type AlertReading,
+  evaluateReadings,
+  type RuleContext,
+} from "@/utils/alerts/alertRule";
 import { getSegmentAt } from "@/utils/alerts/segmentAlignment";
 
 async function listSegmentsOfSeries(
@@ -24,6 +32,20 @@ async function listSegmentsOfSeries(
 function countDownloadedBreaches(breaches: Breach[]): number {
   return breaches.filter(({ downloadedPeak }) => downloadedPeak !== null)
     .length;
+}
+
+/** One notice for each breach that is marked as notified in `timeline` but not in storedBreaches. */
+function listNewNotices(
+  storedBreaches: Breach[],
+  timeline: Breach[],
+  { metric, segments }: RuleContext,
+): BreachNotice[] {
+  return timeline.flatMap(({ id, bound, limit, occurredAt, live }) => {
+    const storedBreach = storedBreaches.find((breach) => breach.id === id);
+    if (!live?.wasNotified || storedBreach?.live?.wasNotified) return [];
+    const segment = getSegmentAt(segments, occurredAt);
+    return [{ metric, bound, limit, value: live.peak, segment }];
+  });
 }
 
 /** Call it inside the transaction that saves `readings`. It writes only the breaches that changed. */
@@ -50,24 +72,14 @@ export async function applyAlertRule(
     const breaches = seriesBreaches.filter(
       (breach) => breach.metric === metric,
     );
-    const timeline = evaluateReadings(breaches, readings, {
-      metric,
-      source,
-      segments,
-    });
+    const context = { metric, source, segments };
+    const timeline = evaluateReadings(breaches, readings, context);
     await saveTimeline(db, { seriesId, metric }, breaches, timeline);
 
     result.breachCount +=
       countDownloadedBreaches(timeline) - countDownloadedBreaches(breaches);
-    if (source === "download") continue;
-    for (const { id, bound, limit, occurredAt, live } of timeline) {
-      const wasNotifiedBefore = breaches.some(
-        (breach) => breach.id === id && breach.live?.wasNotified,
-      );
-      if (!live?.wasNotified || wasNotifiedBefore) continue;
-      const segment = getSegmentAt(segments, occurredAt);
-      result.notices.push({ metric, bound, limit, value: live.peak, segment });
-    }
+    if (source === "live")
+      result.notices.push(...listNewNotices(breaches, timeline, context));
   }
   return result;
 }

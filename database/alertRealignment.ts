@@ -93,9 +93,8 @@ export async function realignAlerts(
     kind: "logger",
     loggerId,
   });
-  for (const seriesId of new Set(
-    loggerSegments.map((segment) => segment.seriesId),
-  )) {
+  const seriesIds = new Set(loggerSegments.map(({ seriesId }) => seriesId));
+  for (const seriesId of seriesIds) {
     const segments = loggerSegments.filter(
       (segment) => segment.seriesId === seriesId,
     );

@@ -10,7 +10,7 @@ import type { Metric } from "@/types/reading.types";
 // Keeps a statement well below SQLite's limit of 32,766 parameters.
 const MAX_ROWS_PER_INSERT = 500;
 
-export type StoredBreach = typeof alertEvents.$inferSelect;
+type StoredBreach = typeof alertEvents.$inferSelect;
 
 /** In time order: the breaches that end at or after `from`, extended back to the oldest one without an end reason. */
 export function listBreaches(

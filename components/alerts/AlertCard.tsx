@@ -5,8 +5,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/shared/AppText";
+import { Card } from "@/components/shared/Card";
+import { IconCircle } from "@/components/shared/Icon";
 import { ReadingsStrip } from "@/components/shared/ReadingsStrip";
-import { RowCard } from "@/components/shared/RowCard";
 import { StatusPill } from "@/components/shared/StatusPill";
 import type { Tone } from "@/components/shared/tones";
 import { useNow } from "@/hooks/useNow";
@@ -41,14 +42,25 @@ export function AlertCard({ alert, action }: AlertCardProps): ReactNode {
   const { metric } = alert;
   const { state, label, detail } = getAlertStatus(alert, now);
   return (
-    <RowCard
-      testID="alert-card"
-      icon={METRIC_ICONS[metric]}
-      tone={STATE_TONES[state]}
-      title={formatAlertTitle(alert)}
-      metadata={`${joinMetadata(alert.loggerName, alert.locationName)}\n${formatDateTime(alert.occurredAt, now)}`}
-      trailing={<StatusPill label={label} tone={STATE_TONES[state]} />}
-    >
+    <Card testID="alert-card">
+      <View className="flex-row gap-2.5">
+        <IconCircle icon={METRIC_ICONS[metric]} tone={STATE_TONES[state]} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+            <AppText weight="semibold" className="shrink">
+              {formatAlertTitle(alert)}
+            </AppText>
+            <StatusPill label={label} tone={STATE_TONES[state]} />
+          </View>
+          <AppText variant="caption" color="muted">
+            {joinMetadata(
+              formatDateTime(alert.occurredAt, now),
+              alert.loggerName,
+              alert.locationName,
+            )}
+          </AppText>
+        </View>
+      </View>
       <ReadingsStrip
         cells={[
           { label: "Value", value: formatValue(alert.value, metric, tempUnit) },
@@ -66,6 +78,6 @@ export function AlertCard({ alert, action }: AlertCardProps): ReactNode {
         </AppText>
         {action}
       </View>
-    </RowCard>
+    </Card>
   );
 }

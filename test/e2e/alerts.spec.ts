@@ -29,7 +29,7 @@ test("an alert shows its logger, location, values and duration", async ({
 }) => {
   await seedAlerts(page, 1);
   await expect(app.getByTestId("alert-card")).toHaveText(
-    /Ambient RH high.*Pantry wall · Kitchen.*30 min.*Value61\.0 %Limit60\.0 %Peak61\.0 %/s,
+    /Ambient RH high.*30 min.*Pantry wall · Kitchen.*Value61\.0 %Limit60\.0 %Peak61\.0 %/s,
   );
 });
 
