@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { GraphCharts } from "@/components/graph/GraphCharts";
-import { GraphInteractionProvider } from "@/components/graph/GraphInteractionContext";
 import { ChannelToggles } from "@/components/readings/ChannelToggles";
 import { LoggerFilter } from "@/components/readings/LoggerFilter";
 import { NoReadingsState } from "@/components/readings/NoReadingsState";
@@ -71,13 +70,11 @@ export function GraphScreen({
                 )}
               </View>
               {plot ? (
-                <GraphInteractionProvider
+                <GraphCharts
                   plot={plot}
                   segments={source.filteredSegments}
                   onZoomChange={setZoomRange}
-                >
-                  <GraphCharts plot={plot} />
-                </GraphInteractionProvider>
+                />
               ) : (
                 <NoReadingsState
                   source={source}

@@ -1,9 +1,9 @@
+import { QUANTITIES_IN_DISPLAY_ORDER } from "@/constants/quantities";
 import type { DatabaseHandle } from "@/database/connection";
 import { getHistorySource, type HistorySource } from "@/database/historySource";
 import { getQuantityCharts } from "@/database/quantityCharts";
 import type { QuantityChart } from "@/types/chart.types";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
-import type { Quantity } from "@/types/reading.types";
 import type { HistoryFilter } from "@/types/routes.types";
 import { createChartLines } from "@/utils/chart/chartLines";
 import { matchesFilter } from "@/utils/historyFilter";
@@ -22,13 +22,6 @@ export interface GraphView {
   /** Null when there is nothing to draw. */
   plot: GraphPlot | null;
 }
-
-const QUANTITIES_IN_DISPLAY_ORDER: Quantity[] = [
-  "rh",
-  "tempC",
-  "woodMoisture",
-  "dewPointC",
-];
 
 export async function getGraphView(
   db: DatabaseHandle,

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 
 import { ChartCanvas } from "@/components/graph/ChartCanvas";
@@ -23,7 +23,8 @@ interface ChartCardProps {
 
 export function ChartCard({ chart, range }: ChartCardProps): ReactNode {
   const tempUnit = usePreference("tempUnit");
-  const [width, setWidth] = useState(0);
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const width = useDeferredValue(measuredWidth);
   const minHeight =
     chart.quantity === "rh" ? MIN_RH_CHART_HEIGHT : MIN_CHART_HEIGHT;
   const height = Math.max(minHeight, Math.round(width / MAX_ASPECT_RATIO));
@@ -40,7 +41,9 @@ export function ChartCard({ chart, range }: ChartCardProps): ReactNode {
       <View
         testID="plot-container"
         style={{ height }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) =>
+          setMeasuredWidth(nativeEvent.layout.width)
+        }
       >
         {width > 0 && (
           <ChartCanvas

@@ -1,6 +1,10 @@
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 
 import { ChartCard } from "@/components/graph/ChartCard";
+import {
+  GraphInteractionProvider,
+  type GraphInteractionProps,
+} from "@/components/graph/GraphInteractionContext";
 import { StatisticsTable } from "@/components/graph/StatisticsTable";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
@@ -30,7 +34,7 @@ function ChartGroup({
   );
 }
 
-export const GraphCharts = memo(function GraphCharts({
+const ChartSections = memo(function ChartSections({
   plot: { charts, range },
 }: {
   plot: GraphPlot;
@@ -56,3 +60,21 @@ export const GraphCharts = memo(function GraphCharts({
     </>
   );
 });
+
+export function GraphCharts({
+  plot,
+  segments,
+  onZoomChange,
+}: GraphInteractionProps): ReactNode {
+  // A deferred render yields between charts, so a new range does not block input.
+  const deferredPlot = useDeferredValue(plot);
+  return (
+    <GraphInteractionProvider
+      plot={deferredPlot}
+      segments={segments}
+      onZoomChange={onZoomChange}
+    >
+      <ChartSections plot={deferredPlot} />
+    </GraphInteractionProvider>
+  );
+}

@@ -1,5 +1,12 @@
 // Two contexts, so that a drag re-renders the readout and leaves the charts' paths alone.
-import { createContext, type ReactNode, use, useMemo, useState } from "react";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useMemo,
+  useState,
+} from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
 import type { GraphPlot } from "@/database/graphView";
@@ -22,12 +29,11 @@ interface GraphControls {
 const ControlsContext = createContext<GraphControls | null>(null);
 const ReadoutContext = createContext<Readout | null>(null);
 
-interface GraphInteractionProviderProps {
+export interface GraphInteractionProps {
   plot: GraphPlot;
   segments: SeriesSegment[];
   /** Must keep its identity between renders. */
   onZoomChange(zoomRange: TimeRange | null): void;
-  children: ReactNode;
 }
 
 function areRangesEqual(first: TimeRange, second: TimeRange): boolean {
@@ -39,7 +45,7 @@ export function GraphInteractionProvider({
   segments,
   onZoomChange,
   children,
-}: GraphInteractionProviderProps): ReactNode {
+}: PropsWithChildren<GraphInteractionProps>): ReactNode {
   const [cursorTime, setCursorTime] = useState<EpochSeconds | null>(null);
   const readout = useReadout(segments, range, cursorTime);
   const dragX = useSharedValue<number | null>(null);

@@ -11,7 +11,6 @@ import {
   VALUE_LABEL_GAP,
 } from "@/utils/chart/chartLayout";
 import {
-  areBoundsOverlapping,
   type ChartLabel,
   type ChartShapes,
   getLabelBounds,
@@ -21,6 +20,7 @@ const MAX_TIME_TICK_COUNT = 8;
 const DAY_TICK_SPACING_EM = 2.7;
 const HOUR_TICK_SPACING_EM = 3.8;
 const TICK_MARK_LENGTH = 4;
+const MIN_LABEL_GAP = 5;
 
 function isMidnight(date: Date): boolean {
   return date.getTime() === startOfDay(date).getTime();
@@ -57,6 +57,22 @@ function getTickPattern(ticks: Date[], index: number): string {
   return "yyyy";
 }
 
+/** Of two neighbours that are too close, keeps the longer, which names the month. */
+function removeCrowdedLabels(
+  labels: ChartLabel[],
+  fontSize: number,
+): ChartLabel[] {
+  const crowdedLabels = labels.slice(1).flatMap((label, previousIndex) => {
+    const previous = labels[previousIndex];
+    const gap =
+      getLabelBounds(label, fontSize).left -
+      getLabelBounds(previous, fontSize).right;
+    if (gap >= MIN_LABEL_GAP) return [];
+    return label.text.length > previous.text.length ? previous : label;
+  });
+  return labels.filter((label) => !crowdedLabels.includes(label));
+}
+
 function createTimeLabels(
   ticks: Date[],
   layout: ChartLayout,
@@ -72,13 +88,7 @@ function createTimeLabels(
       fill: "muted",
     }))
     .filter((label) => getLabelBounds(label, fontSize).right <= width);
-  // Two-day ticks restart each month, so the 31st and the 1st can be adjacent. The 1st names the month and stays.
-  const bounds = labels.map((label) => getLabelBounds(label, fontSize));
-  return labels.filter(
-    (_label, index) =>
-      index === labels.length - 1 ||
-      !areBoundsOverlapping(bounds[index], bounds[index + 1]),
-  );
+  return removeCrowdedLabels(labels, fontSize);
 }
 
 /** The grid, the tick marks and the labels of both axes. */

@@ -3,7 +3,13 @@ import type { ColorName } from "@/constants/theme";
 import type { Bounds } from "@/types/chart.types";
 
 export interface ChartPath {
-  kind: "grid" | "threshold-line" | "series-line" | "series-dots" | "marker";
+  kind:
+    | "grid"
+    | "threshold-line"
+    | "series-line"
+    | "series-dots"
+    | "legend-line"
+    | "marker";
   /** SVG path data. */
   d: string;
   stroke: ColorName;

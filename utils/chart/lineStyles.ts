@@ -74,7 +74,10 @@ export function createMarkerPath(
 export function createLegendSwatch(line: ChartLine): ChartPath[] {
   const { width, height } = LEGEND_SWATCH_SIZE;
   return [
-    { ...createLinePath(line, `M0,${height / 2}H${width}`), kind: "marker" },
+    {
+      ...createLinePath(line, `M0,${height / 2}H${width}`),
+      kind: "legend-line",
+    },
     createMarkerPath(line, width / 2, height / 2),
   ];
 }
