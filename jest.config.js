@@ -9,7 +9,7 @@ const nodeProject = {
   testMatch: ["<rootDir>/test/**/*.test.ts"],
   moduleNameMapper,
   transform: {
-    "\\.[jt]s$": [
+    "\\.m?[jt]s$": [
       "babel-jest",
       {
         configFile: false,
