@@ -8,7 +8,7 @@ import { parseTime, seedLogger } from "@/test/support/databaseFixtures";
 import { openSqlJsConnection } from "@/test/support/sqlJsConnection";
 import { listStoredReadings } from "@/test/support/storedReadings";
 import type { LoggerModel } from "@/types/logger.types";
-import type { NewReading, SeriesSegment } from "@/types/reading.types";
+import type { NewReading } from "@/types/reading.types";
 import { normalizeMeasurement } from "@/utils/readingIntake";
 
 export const START_TIME = parseTime("2026-01-05T00:00:00Z");
