@@ -6,3 +6,10 @@ export const QUANTITIES = [
   "woodMoisture",
   "dewPointC",
 ] as const satisfies Quantity[];
+
+export const QUANTITIES_IN_DISPLAY_ORDER = [
+  "rh",
+  "tempC",
+  "woodMoisture",
+  "dewPointC",
+] as const satisfies Quantity[];

@@ -3,6 +3,7 @@ import { deleteAllRows, eraseDeletedRows } from "@/database/dataDeletion";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { DownloadService } from "@/services/DownloadService";
 import type { LinkService } from "@/services/LinkService";
+import type { ReportService } from "@/services/ReportService";
 
 type Dependencies = Pick<
   CoreDependencies,
@@ -10,6 +11,7 @@ type Dependencies = Pick<
 > & {
   downloads: DownloadService;
   links: LinkService;
+  reports: ReportService;
 };
 
 export class DataDeletionService {
@@ -17,8 +19,16 @@ export class DataDeletionService {
 
   /** Stops all work that writes, then removes everything the app stores. Safe to repeat after a failure. */
   async deleteAllData(): Promise<void> {
-    const { database, files, preferences, notifier, downloads, links } =
-      this.dependencies;
+    const {
+      database,
+      files,
+      preferences,
+      notifier,
+      downloads,
+      links,
+      reports,
+    } = this.dependencies;
+    await reports.cancelBuild();
     await downloads.cancelAll();
     await links.runDisconnected("all", async () => {
       await database.write(deleteAllRows);

@@ -7,9 +7,11 @@ import {
   updateLocation,
 } from "@/database/locations";
 import { listLocationPlacements } from "@/database/placements";
+import { deleteLocationReports } from "@/database/reports";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { DownloadService } from "@/services/DownloadService";
 import type { LinkService } from "@/services/LinkService";
+import type { ReportService } from "@/services/ReportService";
 import { runWithLoggersStopped } from "@/services/runWithLoggersStopped";
 import { getEpochSeconds } from "@/services/timers";
 import type { Location, LocationFields } from "@/types/location.types";
@@ -18,6 +20,7 @@ import { parseTextField } from "@/utils/textFields";
 type Dependencies = Pick<CoreDependencies, "database" | "clock" | "device"> & {
   downloads: DownloadService;
   links: LinkService;
+  reports: ReportService;
 };
 
 /** What deleting a location does with its loggers and their readings. */
@@ -47,6 +50,7 @@ async function deleteLocationRows(
   locationId: string,
   disposal: LoggerDisposal,
 ): Promise<void> {
+  await deleteLocationReports(db, locationId);
   if (disposal === "delete") await deleteLocationHistory(db, locationId);
   const remainingLoggerIds = await listLinkedLoggerIds(db, locationId);
   await deleteLocation(db, locationId);
@@ -85,12 +89,14 @@ export class LocationService {
     locationId: string,
     disposal: LoggerDisposal,
   ): Promise<void> {
-    const { database } = this.dependencies;
+    const { database, reports } = this.dependencies;
+    await reports.cancelBuild();
     const loggerIds = await database.read((db) =>
       listLinkedLoggerIds(db, locationId),
     );
     await runWithLoggersStopped(this.dependencies, loggerIds, () =>
       database.write((db) => deleteLocationRows(db, locationId, disposal)),
     );
+    await reports.removeOrphanedFiles();
   }
 }

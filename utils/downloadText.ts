@@ -40,16 +40,20 @@ function formatLoss(
   return `${subject} overwritten before this download.`;
 }
 
-function formatClockCorrection({
+/** "The logger's clock was 3 h slow." */
+export function formatClockError({
   kind,
   offsetSeconds,
-  recordCount,
 }: ClockCorrection): string {
   const verb = kind === "drift" ? "had drifted" : "was";
   const offsetMinutes = Math.round(Math.abs(offsetSeconds) / MINUTE_SECONDS);
   const offset = formatDuration(offsetMinutes * MINUTE_SECONDS);
   const direction = offsetSeconds > 0 ? "slow" : "fast";
-  return `The logger's clock ${verb} ${offset} ${direction}. The time of ${formatCount(recordCount, "reading")} was corrected.`;
+  return `The logger's clock ${verb} ${offset} ${direction}.`;
+}
+
+function formatClockCorrection(correction: ClockCorrection): string {
+  return `${formatClockError(correction)} The time of ${formatCount(correction.recordCount, "reading")} was corrected.`;
 }
 
 /** What the user should know about a download besides its count and span. */

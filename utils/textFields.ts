@@ -1,32 +1,37 @@
 // The rules for typed names and notes, shared by the forms and the services.
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { AppError } from "@/utils/errors";
 import { formatInteger } from "@/utils/valueFormat";
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 2_000;
+const MAX_LINE_LENGTH = 120;
 
-function createTextSchema(
-  label: string,
-  maxLength: number,
-): z.ZodMiniString<string> {
-  return z.string().check(
-    z.trim(),
-    // Counts code points, so that an emoji is one character and not two UTF-16 units.
-    z.refine(
+function createTextSchema(label: string, maxLength: number): z.ZodType<string> {
+  return z
+    .string()
+    .trim()
+    .refine(
+      // Counts code points, so that an emoji is one character and not two UTF-16 units.
       (text) => [...text].length <= maxLength,
       `${label} can be at most ${formatInteger(maxLength)} characters.`,
-    ),
-  );
+    );
 }
 
 const SCHEMAS = {
-  locationName: createTextSchema("Name", MAX_NAME_LENGTH).check(
-    z.minLength(1, "Enter a name for the location."),
+  locationName: createTextSchema("Name", MAX_NAME_LENGTH).refine(
+    (text) => text !== "",
+    "Enter a name for the location.",
   ),
   locationNotes: createTextSchema("Notes", MAX_NOTES_LENGTH),
   nickname: createTextSchema("Nickname", MAX_NAME_LENGTH),
+  reportTitle: createTextSchema("Title", MAX_LINE_LENGTH),
+  reportClient: createTextSchema("Client", MAX_LINE_LENGTH),
+  reportNotes: createTextSchema("Notes", MAX_NOTES_LENGTH),
+  authorName: createTextSchema("Your name", MAX_LINE_LENGTH),
+  authorCompany: createTextSchema("Company", MAX_LINE_LENGTH),
+  authorContact: createTextSchema("Contact", MAX_LINE_LENGTH),
 };
 
 type TextFieldName = keyof typeof SCHEMAS;

@@ -155,4 +155,17 @@ CREATE TABLE `readings` (
 	FOREIGN KEY (`series_id`) REFERENCES `series`(`id`) ON UPDATE no action ON DELETE cascade
 ) WITHOUT ROWID;
 --> statement-breakpoint
-CREATE UNIQUE INDEX `readings_by_seq` ON `readings` (`series_id`,`seq`);
+CREATE UNIQUE INDEX `readings_by_seq` ON `readings` (`series_id`,`seq`);--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`reference` text NOT NULL,
+	`title` text NOT NULL,
+	`location_ids` text NOT NULL,
+	`from_time` integer NOT NULL,
+	`to_time` integer NOT NULL,
+	`pdf_path` text NOT NULL,
+	`csv_path` text NOT NULL,
+	`reading_count` integer NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`created_at` integer NOT NULL
+);
