@@ -23,8 +23,8 @@ import { normalizeMeasurement } from "@/utils/readingIntake";
 interface BatchContext {
   loggerId: string;
   now: EpochSeconds;
-  /** The number of records from the batch's first to the end of the log. */
-  remainingCount: number;
+  /** The number of records in the log after this batch. */
+  laterRecordCount: number;
 }
 
 async function findRecordTime(
@@ -68,7 +68,7 @@ function createReadings(
 export async function saveHistoryBatch(
   db: DatabaseHandle,
   batch: HistoryBatch,
-  { loggerId, now, remainingCount }: BatchContext,
+  { loggerId, now, laterRecordCount }: BatchContext,
 ): Promise<DownloadSummary> {
   const { records, bookmark } = batch;
   const { lastSeq } = await getLogger(db, loggerId);
@@ -76,7 +76,7 @@ export async function saveHistoryBatch(
   const previousTime = await findRecordTime(db, seriesRows[0].id, lastSeq);
   const recordTimes = resolveRecordTimes(records, {
     previousTime,
-    remainingCount,
+    laterRecordCount,
     now,
   });
 

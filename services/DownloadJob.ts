@@ -109,7 +109,7 @@ export class DownloadJob {
       saveHistoryBatch(db, batch, {
         loggerId: this.loggerId,
         now: getEpochSeconds(clock),
-        remainingCount: Math.max(unsavedCount, batch.records.length),
+        laterRecordCount: Math.max(0, unsavedCount - batch.records.length),
       }),
     );
     this.summary = addSummaries(this.summary, batchSummary);

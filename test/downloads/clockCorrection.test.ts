@@ -169,6 +169,20 @@ test("a log that starts with an unanchored run from 1970 is placed before the re
   );
 });
 
+test("an unanchored run from a fast clock is placed before the run that follows it", async () => {
+  const { logger, download, logRecords, readTimes, listTrueTimes } =
+    await createSlowLogger(-5 * HOUR_SECONDS, 40);
+  logger.changeBattery();
+  await logRecords(2);
+
+  await download();
+
+  const errorSeconds = (await readTimes()).map(
+    (time, index) => time - listTrueTimes()[index],
+  );
+  expect(errorSeconds).toEqual([...Array(40).fill(-900), 0, 0]);
+});
+
 test("two records that share a timestamp after the clock is set back are both kept", async () => {
   const { logger, connect, download, logRecords, readTimes, listTrueTimes } =
     await createDownloadFixture();

@@ -27,7 +27,7 @@ function resolveTime(time: number, anchors: Partial<ClockAnchors>) {
     [{ time, intervalSeconds: 900, clockAnchors }],
     {
       previousTime: getDayTime(0),
-      remainingCount: 1,
+      laterRecordCount: 0,
       now: getDayTime(100),
     },
   );

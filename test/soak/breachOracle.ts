@@ -101,7 +101,21 @@ function assertNoBreachDoubled(
   });
 }
 
-/** `events` are in time order. */
+/** An estimated time can fall after that of a record logged later, and then says nothing about the order of events. */
+function isInLogOrder(
+  reading: StoredReading,
+  index: number,
+  readings: StoredReading[],
+) {
+  return (
+    !reading.isTimeEstimated ||
+    readings
+      .slice(index + 1)
+      .every(({ recordedAt }) => recordedAt >= reading.recordedAt)
+  );
+}
+
+/** `readings` are in seq order and `events` in time order. */
 export function assertBreaches(
   model: SoakModel,
   seriesId: number,
@@ -111,7 +125,8 @@ export function assertBreaches(
   const liveValues = model.liveValues.filter(
     (value) => value.seriesId === seriesId,
   );
-  assertNoBreachMissed(model, readings, events);
-  assertNoBreachesMerged(readings, events);
+  const orderedReadings = readings.filter(isInLogOrder);
+  assertNoBreachMissed(model, orderedReadings, events);
+  assertNoBreachesMerged(orderedReadings, events);
   assertNoBreachDoubled(model, readings, liveValues, events);
 }

@@ -1,34 +1,48 @@
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
+import { MINUTE_SECONDS } from "@/constants/time";
 import type { EpochSeconds } from "@/types/common.types";
 import type { HistoryRecord } from "@/types/transport.types";
 import { applyClockAnchors, type RecordTime } from "@/utils/clock/anchoredTime";
 
 /** 2015-01-01. An earlier timestamp comes from a clock that restarted at 0. */
 const MIN_PLAUSIBLE_TIME = 1_420_070_400;
+const MIN_INTERVAL_SECONDS = MINUTE_SECONDS;
 
 type UndatedRecord = Omit<HistoryRecord, "seq" | "measurements">;
 
-interface LogContext {
+interface BatchPosition {
   /** The stored time of the preceding record; null for a logger's first record. */
   previousTime: EpochSeconds | null;
-  /** The number of records from this one to the end of the log. */
-  remainingCount: number;
+  /** The number of records in the log after this batch. */
+  laterRecordCount: number;
   now: EpochSeconds;
+}
+
+interface RecordPosition extends BatchPosition {
+  /** The sum of the intervals of the batch's later records. */
+  secondsToBatchEnd: number;
 }
 
 /** Keeps a plausible timestamp. Otherwise the record follows the preceding one by one interval. */
 function estimateTime(
   { time, intervalSeconds }: UndatedRecord,
-  { previousTime, remainingCount, now }: LogContext,
+  { previousTime, laterRecordCount, now, secondsToBatchEnd }: RecordPosition,
 ): EpochSeconds {
-  if (time > (previousTime ?? MIN_PLAUSIBLE_TIME) && time <= now) return time;
-  if (previousTime === null) return now - remainingCount * intervalSeconds;
-  return Math.min(previousTime + intervalSeconds, now);
+  // Every later record was logged before now, at no less than the shortest interval.
+  const latestTime =
+    now - secondsToBatchEnd - laterRecordCount * MIN_INTERVAL_SECONDS;
+  const isPlausible =
+    time > (previousTime ?? MIN_PLAUSIBLE_TIME) &&
+    time <= latestTime + CLOCK_TOLERANCE_SECONDS;
+  if (isPlausible) return time;
+  if (previousTime !== null)
+    return Math.min(previousTime + intervalSeconds, latestTime);
+  return now - secondsToBatchEnd - (laterRecordCount + 1) * intervalSeconds;
 }
 
 function resolveRecordTime(
   record: UndatedRecord,
-  context: LogContext,
+  position: RecordPosition,
 ): RecordTime {
   const { time, clockAnchors, isTimeEstimated = false } = record;
   if (!clockAnchors)
@@ -38,10 +52,10 @@ function resolveRecordTime(
   const isPlausible =
     anchored !== null &&
     anchored.recordedAt >= MIN_PLAUSIBLE_TIME &&
-    anchored.recordedAt <= context.now + CLOCK_TOLERANCE_SECONDS;
+    anchored.recordedAt <= position.now + CLOCK_TOLERANCE_SECONDS;
   if (!isPlausible)
     return {
-      recordedAt: estimateTime(record, context),
+      recordedAt: estimateTime(record, position),
       isTimeEstimated: true,
       correction: null,
     };
@@ -50,19 +64,22 @@ function resolveRecordTime(
     : anchored;
 }
 
-/** Returns the phone time of each of the consecutive `records`. `context` describes the first of them. */
+/** Returns the phone time of each record of a batch. */
 export function resolveRecordTimes(
   records: UndatedRecord[],
-  context: LogContext,
+  batchPosition: BatchPosition,
 ): RecordTime[] {
-  let { previousTime } = context;
-  return records.map((record, index) => {
-    const recordTime = resolveRecordTime(record, {
-      previousTime,
-      remainingCount: context.remainingCount - index,
-      now: context.now,
-    });
-    previousTime = recordTime.recordedAt;
+  const position = {
+    ...batchPosition,
+    secondsToBatchEnd: records.reduce(
+      (sum, record) => sum + record.intervalSeconds,
+      0,
+    ),
+  };
+  return records.map((record) => {
+    position.secondsToBatchEnd -= record.intervalSeconds;
+    const recordTime = resolveRecordTime(record, position);
+    position.previousTime = recordTime.recordedAt;
     return recordTime;
   });
 }
