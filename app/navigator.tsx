@@ -16,6 +16,7 @@ import { LocationFormScreen } from "@/app/location-form";
 import { LocationsScreen } from "@/app/locations";
 import { LoggerDetailScreen } from "@/app/logger-detail";
 import { ReportBuilderScreen } from "@/app/report-builder";
+import { ReportDetailScreen } from "@/app/report-detail";
 import { ReportsScreen } from "@/app/reports";
 import { RestoreScreen } from "@/app/restore";
 import { ScanScreen } from "@/app/scan";
@@ -66,6 +67,7 @@ export function Navigator(): ReactNode {
         <Stack.Screen name="List" component={ListScreen} />
         <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
         <Stack.Screen name="Reports" component={ReportsScreen} />
+        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />

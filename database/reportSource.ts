@@ -74,10 +74,10 @@ async function getSection(
 /** Removes the part of `range` that lies in the future, which would count as a gap. A fast logger clock can date readings after `now`. */
 function clipToElapsedTime(
   range: TimeRange,
-  extent: TimeRange,
+  extent: TimeRange | null,
   now: EpochSeconds,
 ): TimeRange {
-  const latestEnd = Math.max(now + 1, extent.to);
+  const latestEnd = Math.max(now + 1, extent?.to ?? now);
   return { from: range.from, to: Math.min(range.to, latestEnd) };
 }
 
@@ -94,11 +94,10 @@ export async function getReportSource(
   const sensors = sections.flatMap((section) => section.sensors);
   const segments = sensors.map((sensor) => sensor.segment);
   const extent = await getReadingExtent(db, segments, range);
-  if (!extent) return { sections, period: range, readingCount: 0 };
   return {
     sections,
     period:
-      selection.range === "all"
+      selection.range === "all" && extent
         ? extent
         : clipToElapsedTime(range, extent, now),
     readingCount: sensors.reduce(

@@ -26,6 +26,7 @@ export type RouteParams = {
   List: HistoryFilter;
   ReportBuilder: HistoryFilter | undefined;
   Reports: undefined;
+  ReportDetail: { reportId: string };
   Alerts: { locationId?: string };
   Settings: undefined;
   Restore: undefined;

@@ -8,7 +8,7 @@ import type { HistoryFilter } from "@/types/routes.types";
 
 interface ChannelTogglesProps {
   segments: SeriesSegment[];
-  filter: HistoryFilter;
+  filter: Pick<HistoryFilter, "loggerId" | "hiddenChannels">;
   onChange(hiddenChannels: Channel[]): void;
 }
 

@@ -2,10 +2,25 @@
 import { DAY_SECONDS, MIN_TIME } from "@/constants/time";
 import type { MailDraft } from "@/types/ports.types";
 import type { Report, ReportSource } from "@/types/report.types";
+import {
+  formatFileSize,
+  MAX_ATTACHMENT_BYTES,
+} from "@/utils/report/reportSize";
 import { formatDateRange } from "@/utils/timeFormat";
 import { formatCount } from "@/utils/valueFormat";
 
 export const NO_DATA_MESSAGE = "No data in selected range";
+
+export const OVERSIZE_MESSAGE = `The files come to more than ${formatFileSize(MAX_ATTACHMENT_BYTES)}, which many mail servers refuse.`;
+
+/** Returns the reason why no report can be built from the source, or null. */
+export function describeMissingData({
+  sections,
+  readingCount,
+}: ReportSource): string | null {
+  if (sections.length === 0) return "Choose a location.";
+  return readingCount === 0 ? NO_DATA_MESSAGE : null;
+}
 
 /** Names the loggers whose last download is more than a day before the end of their part of the period. Null without any. */
 export function describePendingDownloads({
