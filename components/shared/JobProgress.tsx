@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ActionBar } from "@/components/shared/ActionBar";
+import { AppText } from "@/components/shared/AppText";
+import { Button } from "@/components/shared/Button";
+import { Card } from "@/components/shared/Card";
+import { ProgressBar } from "@/components/shared/ProgressBar";
+import { ScrollBody } from "@/components/shared/Screen";
+import type { JobState } from "@/hooks/useCancellableCommand";
+
+interface JobProgressProps {
+  /** What is in progress, such as "Backing up". */
+  label: string;
+  helpText: string;
+  job: JobState;
+}
+
+/** A screen's body during a long job: its progress, and Cancel in the action bar. */
+export function JobProgress({
+  label,
+  helpText,
+  job,
+}: JobProgressProps): ReactNode {
+  const percent = job.percent ?? 0;
+  return (
+    <>
+      <ScrollBody>
+        <Card>
+          <View className="flex-row justify-between gap-3">
+            <AppText aria-live="polite" variant="heading" className="shrink">
+              {job.isCancelling ? "Cancelling" : label}…
+            </AppText>
+            <AppText variant="heading" color="muted" isNumeric>
+              {percent} %
+            </AppText>
+          </View>
+          <ProgressBar label={label} fraction={percent / 100} />
+          <AppText variant="caption" color="muted">
+            {helpText}
+          </AppText>
+        </Card>
+      </ScrollBody>
+      <ActionBar>
+        <Button
+          label="Cancel"
+          variant="secondary"
+          isBusy={job.isCancelling}
+          onPress={job.cancel}
+        />
+      </ActionBar>
+    </>
+  );
+}
