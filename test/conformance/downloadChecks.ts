@@ -1,9 +1,14 @@
 // Plays entire captures through the real transport, download and storage.
 import assert from "node:assert/strict";
 
+import { fromUnixTime } from "date-fns/fromUnixTime";
+import { getUnixTime } from "date-fns/getUnixTime";
+
 import type { Capture, Check } from "@/test/conformance/captures";
 import { createPlayback } from "@/test/conformance/playback";
+import { parseReportCsv } from "@/test/support/reportCsv";
 import type { DownloadResult } from "@/types/download.types";
+import { createDayRange } from "@/utils/timeRange";
 
 const REAL_CAPTURE_ID = "ruuvi-docs-real-capture";
 const PAGE_FULL_CAPTURE_ID = "sensirion-sht43-history-page-full-fault";
@@ -79,6 +84,39 @@ async function checkRealCapture(capture: Capture) {
   assert.deepEqual(values.at(-1), [21.31, 40.59]);
 }
 
+async function checkCsvOfCaptureDay(capture: Capture) {
+  const { app, logger, downloadCapture, listDownloadedReadings } =
+    await createPlayback(capture);
+  const { locations, loggers, reports } = app.services;
+  const location = await locations.createLocation({ name: "Capture" });
+  await loggers.saveSettings(logger.id, { locationId: location.id });
+  await downloadCapture(capture);
+  const readings = await listDownloadedReadings();
+  const range = createDayRange(
+    fromUnixTime(readings[0].recordedAt),
+    new Date(app.clock.getTimeMs()),
+  );
+
+  const report = await app.clock.runUntilSettled(
+    reports.buildReport({ locationIds: [location.id], range, tempUnit: "C" }),
+  );
+
+  const downloadedRows = parseReportCsv(
+    app.ports.files.readBytes(report.csvPath),
+  )
+    .filter((row) => !row.Flags.includes("live"))
+    .map((row) => [
+      getUnixTime(row.Time),
+      Number(row["Temperature (°C)"]),
+      Number(row["RH (%)"]),
+    ]);
+  assert.equal(downloadedRows.length, 1_023);
+  assert.deepEqual(
+    downloadedRows,
+    readings.map(({ recordedAt, tempC, rh }) => [recordedAt, tempC, rh]),
+  );
+}
+
 async function checkNothingSaved(capture: Capture) {
   const { downloadCapture, listDownloadedReadings } =
     await createPlayback(capture);
@@ -116,6 +154,10 @@ export function listDownloadChecks(captures: Capture[]): Check[] {
     {
       title: `${REAL_CAPTURE_ID} saves 1023`,
       run: () => checkRealCapture(getCapture(REAL_CAPTURE_ID)),
+    },
+    {
+      title: `${REAL_CAPTURE_ID} has 1023 downloaded rows in that day's CSV`,
+      run: () => checkCsvOfCaptureDay(getCapture(REAL_CAPTURE_ID)),
     },
     ...RESUME_CASES.map(
       ({ firstId, secondId, expectedCount, elapsedSeconds }) => ({
