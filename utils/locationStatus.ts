@@ -17,7 +17,7 @@ export type LocationStatus =
   | "outOfRange"
   | "notRecent"
   | "noThresholds"
-  | "missingValue"
+  | "incomplete"
   | "inRange";
 
 function getReadingTime({ reading }: Sensor): EpochSeconds {
@@ -62,8 +62,11 @@ export function getLocationStatus(
   if (sensors.every(({ reading }) => !reading)) return "noReadings";
   if (sensors.some((sensor) => hasRecentBreach(sensor, now)))
     return "outOfRange";
-  if (sensors.some((sensor) => !hasRecentReading(sensor, now)))
-    return "notRecent";
+  const recentSensors = sensors.filter((sensor) =>
+    hasRecentReading(sensor, now),
+  );
+  if (recentSensors.length === 0) return "notRecent";
+  if (recentSensors.length < sensors.length) return "incomplete";
   const limitedSensors = sensors.filter(({ segment }) =>
     METRICS.some((metric) => segment.limits[metric]),
   );
@@ -73,7 +76,7 @@ export function getLocationStatus(
       reading && isWithinLimits(reading, segment.limits),
   )
     ? "inRange"
-    : "missingValue";
+    : "incomplete";
 }
 
 /** One sensor for each channel: one that is out of range if there is any, else the one read last. */

@@ -24,7 +24,10 @@ function Panel({ title, sensors, onAddLogger }: PanelProps): ReactNode {
     ...new Set(sensors.map(({ segment }) => segment.loggerId)),
   ];
   return (
-    <Card testID={`${title.toLowerCase()}-panel`} className="grow gap-2 p-3">
+    <Card
+      testID={`${title.toLowerCase()}-panel`}
+      className="grow gap-2 px-2.5 py-3"
+    >
       <AppText role="heading" variant="label" color="muted">
         {title}
       </AppText>

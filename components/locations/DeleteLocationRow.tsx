@@ -2,11 +2,8 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { BusyText } from "@/components/shared/BusyText";
-import { ErrorText } from "@/components/shared/ErrorText";
+import { DestructiveRow } from "@/components/shared/DestructiveRow";
 import { OptionRow } from "@/components/shared/OptionRow";
-import { SettingsGroup, SettingsRow } from "@/components/shared/SettingsRows";
-import { Sheet } from "@/components/shared/Sheet";
 import { useServices } from "@/contexts/ServicesContext";
 import type { LinkedLoggers } from "@/database/locationDeletion";
 import { useCommand } from "@/hooks/useCommand";
@@ -42,7 +39,6 @@ export function DeleteLocationRow({
   onDeleted,
 }: DeleteLocationRowProps): ReactNode {
   const { locations } = useServices();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [disposal, setDisposal] = useState<LoggerDisposal>("unassign");
   const deleteCommand = useCommand(async () => {
     await locations.deleteLocation(location.id, disposal);
@@ -53,45 +49,31 @@ export function DeleteLocationRow({
     0;
 
   return (
-    <>
-      <SettingsGroup>
-        <SettingsRow
-          icon={Trash}
-          label="Delete location"
-          isDestructive
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </SettingsGroup>
-      {deleteCommand.isRunning && <BusyText message="Deleting…" />}
-      <ErrorText message={deleteCommand.errorMessage} />
-      <Sheet
-        isOpen={isSheetOpen}
-        title={`Delete ${location.name}?`}
-        helpText={`The location and its reports will be removed. This cannot be undone.${hasLoggers ? " Choose what happens to its linked loggers and their readings." : ""}`}
-        action={{
-          label: "Delete",
-          variant: "destructive",
-          onPress: deleteCommand.run,
-        }}
-        onClose={() => setIsSheetOpen(false)}
-      >
-        {hasLoggers && (
-          <View role="radiogroup">
-            <OptionRow
-              label="Keep its loggers"
-              description="Loggers that are here become unassigned. Their readings stay on this phone."
-              isSelected={disposal === "unassign"}
-              onPress={() => setDisposal("unassign")}
-            />
-            <OptionRow
-              label="Remove its loggers and their readings"
-              description={describeRemoval(linkedLoggers)}
-              isSelected={disposal === "delete"}
-              onPress={() => setDisposal("delete")}
-            />
-          </View>
-        )}
-      </Sheet>
-    </>
+    <DestructiveRow
+      icon={Trash}
+      label="Delete location"
+      title={`Delete ${location.name}?`}
+      helpText={`The location and its reports will be removed. This cannot be undone.${hasLoggers ? " Choose what happens to its linked loggers and their readings." : ""}`}
+      confirmLabel="Delete"
+      busyMessage="Deleting…"
+      command={deleteCommand}
+    >
+      {hasLoggers && (
+        <View role="radiogroup">
+          <OptionRow
+            label="Keep its loggers"
+            description="Loggers that are here become unassigned. Their readings stay on this phone."
+            isSelected={disposal === "unassign"}
+            onPress={() => setDisposal("unassign")}
+          />
+          <OptionRow
+            label="Remove its loggers and their readings"
+            description={describeRemoval(linkedLoggers)}
+            isSelected={disposal === "delete"}
+            onPress={() => setDisposal("delete")}
+          />
+        </View>
+      )}
+    </DestructiveRow>
   );
 }

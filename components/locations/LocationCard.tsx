@@ -37,7 +37,7 @@ const STATUS_PILLS: Record<LocationStatus, Pill> = {
   outOfRange: { label: "Out of range", tone: "danger" },
   notRecent: { label: "Not recent", tone: "neutral" },
   noThresholds: { label: "No limits", tone: "neutral" },
-  missingValue: { label: "Check sensor", tone: "caution" },
+  incomplete: { label: "Partial data", tone: "neutral" },
   inRange: { label: "In range", tone: "good" },
 };
 

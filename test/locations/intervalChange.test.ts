@@ -64,19 +64,22 @@ describe("a logger whose log is erased by an interval change", () => {
   });
 
   test("keeps its log when the download is cancelled", async () => {
-    const { services, logger, simulatedLogger, radio, clock, changeInterval } =
-      await createLocationTestApp("sensirion");
-    radio.updateSettings({ recordsPerSecond: 2 });
-    clock.startTimer(3_000, () => services.downloads.cancel(logger.id));
-    await expect(changeInterval(30)).rejects.toThrow(CancelledError);
-    expect(simulatedLogger.log.getRecordCount()).toBe(96);
+    const app = await createLocationTestApp("sensirion");
+    app.simulatedLogger.armTransferFault({
+      kind: "stall",
+      afterRecordCount: 20,
+    });
+    app.clock.startTimer(3_000, () =>
+      app.services.downloads.cancel(app.logger.id),
+    );
+    await expect(app.changeInterval(30)).rejects.toThrow(CancelledError);
+    expect(app.simulatedLogger.log.getRecordCount()).toBe(96);
   });
 
   test("keeps its log when the signal aborts during the download", async () => {
     const app = await createLocationTestApp("sensirion");
     const abortController = new AbortController();
-    app.radio.updateSettings({ recordsPerSecond: 2 });
-    app.clock.startTimer(3_000, () => abortController.abort());
+    app.services.downloads.store.subscribe(() => abortController.abort());
     await expect(
       app.changeInterval(30, abortController.signal),
     ).rejects.toThrow(CancelledError);

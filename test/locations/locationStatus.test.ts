@@ -41,11 +41,15 @@ const breachedSensor = createSensor({ rh: 62, recordedAt: NOW - 600 });
 test.each([
   ["a recent reading within its limits", [recentSensor], "inRange"],
   ["a week-old reading within its limits", [staleSensor], "notRecent"],
-  ["one recent and one stale sensor", [recentSensor, staleSensor], "notRecent"],
+  [
+    "one recent and one stale sensor",
+    [recentSensor, staleSensor],
+    "incomplete",
+  ],
   [
     "one sensor that was never read",
     [recentSensor, createSensor(null)],
-    "notRecent",
+    "incomplete",
   ],
   [
     "a breach beside a stale sensor",
@@ -53,7 +57,7 @@ test.each([
     "outOfRange",
   ],
   ["no thresholds", [createSensor({}, { limits: {} })], "noThresholds"],
-  ["no value for a threshold", [createSensor({ rh: null })], "missingValue"],
+  ["no value for a threshold", [createSensor({ rh: null })], "incomplete"],
   ["no reading", [createSensor(null)], "noReadings"],
 ])("status of a location with %s", (_, sensors, expectedStatus) => {
   expect(getLocationStatus(sensors, NOW)).toBe(expectedStatus);
