@@ -127,3 +127,16 @@ test("a timestamp in the future is placed after the preceding record", () => {
     isTimeEstimated: true,
   });
 });
+
+test("an uncertain offset that would move a record before the preceding one is not applied", () => {
+  const anchors = {
+    after: createReading(10, -30 * DAY_SECONDS),
+    hasUnlocatedJump: true,
+  };
+
+  expect(resolveTime(getDayTime(5), anchors)).toEqual({
+    recordedAt: getDayTime(5),
+    isTimeEstimated: true,
+    correction: null,
+  });
+});

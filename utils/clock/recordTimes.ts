@@ -23,21 +23,44 @@ interface RecordPosition extends BatchPosition {
   secondsToBatchEnd: number;
 }
 
-/** Keeps a plausible timestamp. Otherwise the record follows the preceding one by one interval. */
+/** Every later record was logged before now, at no less than the shortest interval. */
+function getLatestTime({
+  now,
+  secondsToBatchEnd,
+  laterRecordCount,
+}: RecordPosition): EpochSeconds {
+  return now - secondsToBatchEnd - laterRecordCount * MIN_INTERVAL_SECONDS;
+}
+
+function fitsPosition(time: EpochSeconds, position: RecordPosition): boolean {
+  return (
+    time > (position.previousTime ?? MIN_PLAUSIBLE_TIME) &&
+    time <= getLatestTime(position) + CLOCK_TOLERANCE_SECONDS
+  );
+}
+
+/** An exact time outranks its neighbors, which may be estimates. An estimate must fit between them. */
+function isCredible(
+  { recordedAt, isTimeEstimated }: RecordTime,
+  position: RecordPosition,
+): boolean {
+  if (isTimeEstimated) return fitsPosition(recordedAt, position);
+  return (
+    recordedAt >= MIN_PLAUSIBLE_TIME &&
+    recordedAt <= position.now + CLOCK_TOLERANCE_SECONDS
+  );
+}
+
+/** Keeps a timestamp that fits. Otherwise the record follows the preceding one by one interval. */
 function estimateTime(
   { time, intervalSeconds }: UndatedRecord,
-  { previousTime, laterRecordCount, now, secondsToBatchEnd }: RecordPosition,
+  position: RecordPosition,
 ): EpochSeconds {
-  // Every later record was logged before now, at no less than the shortest interval.
-  const latestTime =
-    now - secondsToBatchEnd - laterRecordCount * MIN_INTERVAL_SECONDS;
-  const isPlausible =
-    time > (previousTime ?? MIN_PLAUSIBLE_TIME) &&
-    time <= latestTime + CLOCK_TOLERANCE_SECONDS;
-  if (isPlausible) return time;
-  if (previousTime !== null)
-    return Math.min(previousTime + intervalSeconds, latestTime);
-  return now - secondsToBatchEnd - (laterRecordCount + 1) * intervalSeconds;
+  const { previousTime, laterRecordCount, now, secondsToBatchEnd } = position;
+  if (fitsPosition(time, position)) return time;
+  if (previousTime === null)
+    return now - secondsToBatchEnd - (laterRecordCount + 1) * intervalSeconds;
+  return Math.min(previousTime + intervalSeconds, getLatestTime(position));
 }
 
 function resolveRecordTime(
@@ -49,19 +72,14 @@ function resolveRecordTime(
     return { recordedAt: time, isTimeEstimated, correction: null };
 
   const anchored = applyClockAnchors(time, clockAnchors);
-  const isPlausible =
-    anchored !== null &&
-    anchored.recordedAt >= MIN_PLAUSIBLE_TIME &&
-    anchored.recordedAt <= position.now + CLOCK_TOLERANCE_SECONDS;
-  if (!isPlausible)
-    return {
-      recordedAt: estimateTime(record, position),
-      isTimeEstimated: true,
-      correction: null,
-    };
-  return clockAnchors.hasUnlocatedJump
-    ? { ...anchored, isTimeEstimated: true }
-    : anchored;
+  if (anchored && clockAnchors.hasUnlocatedJump)
+    anchored.isTimeEstimated = true;
+  if (anchored && isCredible(anchored, position)) return anchored;
+  return {
+    recordedAt: estimateTime(record, position),
+    isTimeEstimated: true,
+    correction: null,
+  };
 }
 
 /** Returns the phone time of each record of a batch. */
