@@ -23,7 +23,7 @@ function createFixture() {
     await downloadHistory();
     const context = {
       previousTime: null,
-      remainingCount: savedRecords.length,
+      laterRecordCount: 0,
       now: getEpochSeconds(clock),
     };
     const loggedRecords = logger.log.listRecords();
