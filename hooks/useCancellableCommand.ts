@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
 import { type Command, useCommand } from "@/hooks/useCommand";
-import type { JobOptions } from "@/types/backup.types";
+import type { JobOptions } from "@/types/job.types";
 
 export interface JobState {
   /** Null until a running job first reports progress. */

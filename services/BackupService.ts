@@ -14,7 +14,7 @@ import {
 } from "@/services/backup/ContentExporter";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import { getEpochSeconds } from "@/services/timers";
-import type { JobOptions } from "@/types/backup.types";
+import type { JobOptions } from "@/types/job.types";
 import type { EpochSeconds } from "@/types/common.types";
 import { BackupFileError } from "@/utils/backup/backupFileError";
 import { AppError } from "@/utils/errors";

@@ -8,7 +8,7 @@ import {
   type ReportJob,
   writeReportFiles,
 } from "@/services/reports/writeReportFiles";
-import type { JobOptions } from "@/types/backup.types";
+import type { JobOptions } from "@/types/job.types";
 import type { Report, ReportRequest } from "@/types/report.types";
 import { CancelledError, throwIfAborted } from "@/utils/errors";
 import { createMailDraft } from "@/utils/report/reportMessages";

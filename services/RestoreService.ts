@@ -9,11 +9,8 @@ import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { DownloadService } from "@/services/DownloadService";
 import type { LinkService } from "@/services/LinkService";
 import type { ReportService } from "@/services/ReportService";
-import type {
-  BackupManifest,
-  JobOptions,
-  RestorePreview,
-} from "@/types/backup.types";
+import type { BackupManifest, RestorePreview } from "@/types/backup.types";
+import type { JobOptions } from "@/types/job.types";
 import type { ByteReader } from "@/types/ports.types";
 import { AppError } from "@/utils/errors";
 import { parsePreferences } from "@/utils/preferences";

@@ -18,13 +18,6 @@ export interface BackupManifest {
   preferences?: unknown;
 }
 
-/** Cancellation and progress of a long job. */
-export interface JobOptions {
-  signal: AbortSignal;
-  /** `fraction` runs from 0 to 1. */
-  onProgress(fraction: number): void;
-}
-
 /** What a restore would bring, and what it would replace. */
 export interface RestorePreview {
   manifest: BackupManifest;

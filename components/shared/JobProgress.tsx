@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ActionBar } from "@/components/shared/ActionBar";
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
 import { Card } from "@/components/shared/Card";
@@ -16,7 +15,7 @@ interface JobProgressProps {
   job: JobState;
 }
 
-/** A screen's body during a long job: its progress, and Cancel in the action bar. */
+/** A screen's body during a long job. Cancel stays out of the action bar, where a double tap on the start button would hit it. */
 export function JobProgress({
   label,
   helpText,
@@ -24,31 +23,27 @@ export function JobProgress({
 }: JobProgressProps): ReactNode {
   const percent = job.percent ?? 0;
   return (
-    <>
-      <ScrollBody>
-        <Card>
-          <View className="flex-row justify-between gap-3">
-            <AppText aria-live="polite" variant="heading" className="shrink">
-              {job.isCancelling ? "Cancelling" : label}…
-            </AppText>
-            <AppText variant="heading" color="muted" isNumeric>
-              {percent} %
-            </AppText>
-          </View>
-          <ProgressBar label={label} fraction={percent / 100} />
-          <AppText variant="caption" color="muted">
-            {helpText}
+    <ScrollBody>
+      <Card>
+        <View className="flex-row justify-between gap-3">
+          <AppText aria-live="polite" variant="heading" className="shrink">
+            {job.isCancelling ? "Cancelling" : label}…
           </AppText>
-        </Card>
-      </ScrollBody>
-      <ActionBar>
-        <Button
-          label="Cancel"
-          variant="secondary"
-          isBusy={job.isCancelling}
-          onPress={job.cancel}
-        />
-      </ActionBar>
-    </>
+          <AppText variant="heading" color="muted" isNumeric>
+            {percent} %
+          </AppText>
+        </View>
+        <ProgressBar label={label} fraction={percent / 100} />
+        <AppText variant="caption" color="muted">
+          {helpText}
+        </AppText>
+      </Card>
+      <Button
+        label="Cancel"
+        variant="secondary"
+        isBusy={job.isCancelling}
+        onPress={job.cancel}
+      />
+    </ScrollBody>
   );
 }

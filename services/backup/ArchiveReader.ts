@@ -17,12 +17,20 @@ const INFLATE_CHUNK_BYTES = 16_384;
 const CHECKSUM_CHUNK_BYTES = 262_144;
 const LINE_FEED = 0x0a;
 
+function concatBytes(first: Uint8Array, second: Uint8Array): Uint8Array {
+  if (first.length === 0) return second;
+  const bytes = new Uint8Array(first.length + second.length);
+  bytes.set(first);
+  bytes.set(second, first.length);
+  return bytes;
+}
+
 /** Inflates a backup's content as it is read. Each method rejects with BackupFileError for a bad file. */
 export class ArchiveReader {
   private readonly contentCrc = new Crc32();
   private readonly gunzip = new Gunzip((chunk) => this.appendContent(chunk));
   /** Content that is inflated but not yet read. */
-  private buffer = new Uint8Array();
+  private buffer: Uint8Array = new Uint8Array();
   private fileOffset = 0;
   private inflatedBytes = 0;
 
@@ -93,10 +101,10 @@ export class ArchiveReader {
     );
   }
 
-  /** Returns at least one byte. */
+  /** Returns a view of at least one byte. */
   async readBytes(maxLength: number): Promise<Uint8Array> {
     while (this.buffer.length === 0) await this.inflateChunk();
-    const bytes = this.buffer.slice(0, maxLength);
+    const bytes = this.buffer.subarray(0, maxLength);
     this.buffer = this.buffer.subarray(bytes.length);
     return bytes;
   }
@@ -127,9 +135,6 @@ export class ArchiveReader {
   private appendContent(chunk: Uint8Array): void {
     this.contentCrc.addBytes(chunk);
     this.inflatedBytes += chunk.length;
-    const buffer = new Uint8Array(this.buffer.length + chunk.length);
-    buffer.set(this.buffer);
-    buffer.set(chunk, this.buffer.length);
-    this.buffer = buffer;
+    this.buffer = concatBytes(this.buffer, chunk);
   }
 }

@@ -114,7 +114,8 @@ export class ContentImporter {
         const bytes = await this.archive.readBytes(
           Math.min(remainingBytes, FILE_CHUNK_BYTES),
         );
-        await file.write(bytes);
+        // Copied, so that the native module receives a whole buffer and not a view.
+        await file.write(bytes.slice());
         remainingBytes -= bytes.length;
         await this.reportProgress();
       }

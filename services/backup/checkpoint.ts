@@ -1,5 +1,5 @@
 import { sleep } from "@/services/timers";
-import type { JobOptions } from "@/types/backup.types";
+import type { JobOptions } from "@/types/job.types";
 import type { Clock } from "@/types/ports.types";
 
 /** Ends a chunk of work: reports progress, yields to the event loop, and rejects with CancelledError after an abort. */

@@ -1,6 +1,6 @@
 import { getExportChunk } from "@/database/readingPages";
 import type { CoreDependencies } from "@/services/CoreDependencies";
-import type { JobOptions } from "@/types/backup.types";
+import type { JobOptions } from "@/types/job.types";
 import type { StoredReading } from "@/types/history.types";
 import type { TempUnit } from "@/types/preferences.types";
 import type {

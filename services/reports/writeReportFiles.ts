@@ -1,10 +1,11 @@
 import { getReportSource } from "@/database/reportSource";
 import type { CoreDependencies } from "@/services/CoreDependencies";
+import { getFileSize } from "@/services/getFileSize";
 import { readSectionFigures } from "@/services/reports/readSectionFigures";
 import { writeCsv } from "@/services/reports/writeCsv";
 import { getEpochSeconds, sleep } from "@/services/timers";
-import type { JobOptions } from "@/types/backup.types";
-import type { Clock, FileStore } from "@/types/ports.types";
+import type { JobOptions } from "@/types/job.types";
+import type { Clock } from "@/types/ports.types";
 import type {
   Report,
   ReportContent,
@@ -103,12 +104,6 @@ async function renderHtml(
     await sleep(clock, 0, signal);
   }
   return renderDocument(content, locationSections);
-}
-
-async function getFileSize(files: FileStore, path: string): Promise<number> {
-  const reader = await files.openReader(path);
-  await reader.close();
-  return reader.sizeBytes;
 }
 
 /** Writes the CSV and the PDF into the report's directory, and returns the row that describes them. */

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 
 import { listReports } from "@/database/reports";
 import { createTestServices, type TestApp } from "@/test/support/testServices";
-import type { JobOptions } from "@/types/backup.types";
+import type { JobOptions } from "@/types/job.types";
 
 export function createJob(overrides: Partial<JobOptions> = {}): JobOptions {
   return {

@@ -124,7 +124,7 @@ async function addRandomLogger(
     await saveHistoryBatch(db, batch, {
       loggerId,
       now,
-      remainingCount: logger.recordCount,
+      laterRecordCount: 0,
     });
     await saveLiveReading(db, seriesIds[0], liveReading, 900);
     await applyAlertRule(db, seriesIds[0], "live", [liveReading]);

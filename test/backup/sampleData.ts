@@ -43,14 +43,12 @@ export async function createSampleApp() {
     locationId: gym.id,
   });
   await database.write((db) =>
-    db.orm
-      .insert(recordLosses)
-      .values({
-        loggerId,
-        from: TEST_START_TIME - DAY_SECONDS,
-        to: TEST_START_TIME,
-        recordCount: 24,
-      }),
+    db.orm.insert(recordLosses).values({
+      loggerId,
+      from: TEST_START_TIME - DAY_SECONDS,
+      to: TEST_START_TIME,
+      recordCount: 24,
+    }),
   );
 
   const forgottenLogger = await app.addLogger(app.simulated.ambientV2);
