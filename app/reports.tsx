@@ -29,7 +29,7 @@ export function ReportsScreen({
               <EmptyState
                 icon={FileText}
                 title="No reports yet"
-                helpText="A report is a PDF to sign and a CSV of every reading. Each one you build is kept here."
+                helpText="Each report you build is kept here: a PDF to sign and a CSV of every reading."
               >
                 <Button
                   label="New report"

@@ -5,7 +5,6 @@ import {
   type CancellableCommand,
   useCancellableCommand,
 } from "@/hooks/useCancellableCommand";
-import { usePreference } from "@/hooks/usePreference";
 import type { ReportAuthor } from "@/types/preferences.types";
 import type {
   ReportOptions,
@@ -37,14 +36,15 @@ export function useReportForm(
   locationIds: string[],
   onBuilt: (reportId: string) => void,
 ): ReportFormState {
-  const { reports, device } = useServices();
+  const { reports, preferences, device } = useServices();
+  const { reportAuthor, tempUnit } = preferences.store.getState();
   const [draft, setDraft] = useState<TextDraft>({
     text: EMPTY_TEXT,
     locationIds,
   });
-  const [author, setAuthor] = useState(usePreference("reportAuthor"));
+  const [author, setAuthor] = useState(reportAuthor);
   const [format, setFormat] = useState({
-    tempUnit: usePreference("tempUnit"),
+    tempUnit,
     includesGraphs: true,
   });
   const [hasChanges, setHasChanges] = useState(false);

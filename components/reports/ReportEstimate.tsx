@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import type { SelectionProps } from "@/components/reports/SelectionFields";
 import { Banner } from "@/components/shared/Banner";
 import { ReadingsStrip } from "@/components/shared/ReadingsStrip";
-import { DAY_SECONDS } from "@/constants/time";
 import {
   describePendingDownloads,
   OVERSIZE_MESSAGE,
@@ -12,6 +11,7 @@ import {
   estimateReportBytes,
   formatFileSize,
   MAX_ATTACHMENT_BYTES,
+  shortenRangeToFit,
 } from "@/utils/report/reportSize";
 import { formatInteger, MISSING_VALUE_TEXT } from "@/utils/valueFormat";
 
@@ -23,13 +23,6 @@ export function ReportEstimate({
   const { sections, period, readingCount } = source;
   const sizeBytes = estimateReportBytes(sections);
   const pendingDownloadsMessage = describePendingDownloads(source);
-  const shortenRangeAction =
-    period.to - period.from > 30 * DAY_SECONDS
-      ? {
-          label: "Use the last 30 days",
-          onPress: () => onChange({ range: "30d" }),
-        }
-      : undefined;
   return (
     <>
       <ReadingsStrip
@@ -46,7 +39,11 @@ export function ReportEstimate({
         <Banner
           tone="caution"
           message={`${OVERSIZE_MESSAGE} Choose a shorter range, or build the report and use Share.`}
-          action={shortenRangeAction}
+          action={{
+            label: "Shorten the range",
+            onPress: () =>
+              onChange({ range: shortenRangeToFit(period, sizeBytes) }),
+          }}
         />
       )}
       {pendingDownloadsMessage !== null && (

@@ -97,7 +97,7 @@ export function ReportAuthorCard({
       />
       <TextField
         label="Contact"
-        helpText="Phone or email. These three are kept for your next report."
+        helpText="Phone or email. Your details are kept for next time."
         autoCapitalize="none"
         autoCorrect={false}
         errorMessage={validateTextField("authorContact", author.contact)}

@@ -5,7 +5,6 @@ import { readSectionFigures } from "@/services/reports/readSectionFigures";
 import { writeCsv } from "@/services/reports/writeCsv";
 import { getEpochSeconds, sleep } from "@/services/timers";
 import type { JobOptions } from "@/types/job.types";
-import type { Clock } from "@/types/ports.types";
 import type {
   Report,
   ReportContent,
@@ -14,15 +13,13 @@ import type {
   SectionFigures,
 } from "@/types/report.types";
 import { AppError } from "@/utils/errors";
-import { renderLocationSection } from "@/utils/report/pdf/locationSection";
-import type { Markup } from "@/utils/report/pdf/markup";
 import { renderDocument } from "@/utils/report/pdf/reportDocument";
+import { NO_DATA_MESSAGE } from "@/utils/report/reportMessages";
 import {
   createDefaultTitle,
   createReportPaths,
   createReportReference,
 } from "@/utils/report/reportNames";
-import { NO_DATA_MESSAGE } from "@/utils/report/reportMessages";
 
 export type ReportFileDependencies = Pick<
   CoreDependencies,
@@ -92,20 +89,6 @@ async function writeCsvAndReadContent(
   };
 }
 
-/** Yields to the event loop after each section, because drawing its charts is the longest synchronous step. */
-async function renderHtml(
-  content: ReportContent,
-  clock: Clock,
-  signal: AbortSignal,
-): Promise<string> {
-  const locationSections: Markup[] = [];
-  for (const section of content.sections) {
-    locationSections.push(renderLocationSection(section, content));
-    await sleep(clock, 0, signal);
-  }
-  return renderDocument(content, locationSections);
-}
-
 /** Writes the CSV and the PDF into the report's directory, and returns the row that describes them. */
 export async function writeReportFiles(
   dependencies: ReportFileDependencies,
@@ -117,7 +100,7 @@ export async function writeReportFiles(
   );
   const { id, reference, title, createdAt, readingCount } = content;
   const { pdfPath, csvPath } = createReportPaths(content);
-  const html = await renderHtml(content, clock, job.signal);
+  const html = await renderDocument(content, () => sleep(clock, 0, job.signal));
   await printer.printToPdf(html, content.paperSize, pdfPath);
   return {
     id,

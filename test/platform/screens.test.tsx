@@ -36,6 +36,7 @@ const ROUTES = [
   ["List", getHistoryFilter],
   ["ReportBuilder", getHistoryFilter],
   ["Reports", () => undefined],
+  ["ReportDetail", ({ reportId }) => ({ reportId })],
   ["Alerts", () => ({})],
   ["Settings", () => undefined],
   ["Restore", () => undefined],
@@ -56,7 +57,10 @@ async function createAppWithHistory() {
     ),
   );
   await clock.runUntilSettled(services.downloads.download(loggerId));
-  return { services, clock, ids: { locationId, loggerId } };
+  const { id: reportId } = await clock.runUntilSettled(
+    services.reports.buildReport({ locationIds: [locationId], range: "all" }),
+  );
+  return { services, clock, ids: { locationId, loggerId, reportId } };
 }
 
 /** Several rounds, because a finished query can mount a component that starts another. */

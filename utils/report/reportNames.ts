@@ -7,7 +7,6 @@ import type {
   ReportSection,
 } from "@/types/report.types";
 import { formatTime } from "@/utils/timeFormat";
-import { joinMetadata } from "@/utils/valueFormat";
 
 export const UNPLACED_SECTION_NAME = "Unassigned";
 
@@ -27,7 +26,7 @@ export function createDefaultTitle(sections: ReportSection[]): string {
   return `Moisture report: ${locations[0].name}${otherCount > 0 ? ` and ${otherCount} more` : ""}`;
 }
 
-/** "Floor", or "Floor 2 · Hall" when the section has several sensors on the channel. Their logger names can be equal. */
+/** "Floor", or "Floor 2" when the section has several sensors on the channel. Logger names would not do: they can be equal. */
 export function formatSensorLabel(
   segment: SeriesSegment,
   { sensors }: ReportSection,
@@ -37,10 +36,7 @@ export function formatSensorLabel(
     .map((sensor) => sensor.segment)
     .filter(({ channel }) => channel === segment.channel);
   if (channelSegments.length === 1) return channelLabel;
-  return joinMetadata(
-    `${channelLabel} ${channelSegments.indexOf(segment) + 1}`,
-    segment.loggerName,
-  );
+  return `${channelLabel} ${channelSegments.indexOf(segment) + 1}`;
 }
 
 export function createReportReference(reportId: string): string {

@@ -1,3 +1,4 @@
+import type { TimeRange } from "@/types/common.types";
 import type { ReportSection } from "@/types/report.types";
 import { formatSensorCells } from "@/utils/report/csvFormat";
 
@@ -6,10 +7,11 @@ const MEGABYTE = 1_000_000;
 
 /** Base64 adds a third in transit, and many mail servers refuse more than 20 MB. */
 export const MAX_ATTACHMENT_BYTES = 15 * MEGABYTE;
+const SHORTENED_REPORT_BYTES = 0.9 * MAX_ATTACHMENT_BYTES;
 
 const READING_CELLS_BYTES = ",2026-11-01T01:30:00-04:00,21.39,42.59,900,\r\n"
   .length;
-const PDF_BYTES_PER_SECTION = 250 * KILOBYTE;
+const PDF_BYTES_PER_SECTION = 100 * KILOBYTE;
 
 /** Estimates the size of the PDF and the CSV together. */
 export function estimateReportBytes(sections: ReportSection[]): number {
@@ -24,6 +26,15 @@ export function estimateReportBytes(sections: ReportSection[]): number {
     }
   }
   return sizeBytes;
+}
+
+/** Returns the latest part of `period` that can be mailed, assuming evenly spread readings. `sizeBytes` is the size for all of it. */
+export function shortenRangeToFit(
+  { from, to }: TimeRange,
+  sizeBytes: number,
+): TimeRange {
+  const durationSeconds = ((to - from) * SHORTENED_REPORT_BYTES) / sizeBytes;
+  return { from: to - Math.ceil(durationSeconds), to };
 }
 
 /** "320 kB" or "16.2 MB", rounded up. */

@@ -1,6 +1,6 @@
 import { LIGHT_COLORS } from "@/constants/theme";
 import type { ChartLine, QuantityChart } from "@/types/chart.types";
-import type { ReportContent } from "@/types/report.types";
+import type { ReportContent, SensorFigures } from "@/types/report.types";
 import { createChartGeometry } from "@/utils/chart/chartGeometry";
 import type { ChartLabel, ChartPath } from "@/utils/chart/chartShapes";
 import { formatChartTitle } from "@/utils/chart/chartText";
@@ -18,6 +18,7 @@ const FONT_SIZE = 10;
 const MARKERS_PER_LINE = 5;
 
 function renderPath({
+  kind,
   d,
   stroke,
   strokeWidth,
@@ -25,21 +26,33 @@ function renderPath({
   strokeDasharray = "none",
   transform,
 }: ChartPath): Markup {
-  return markup`<path d="${d}" fill="${fill ? LIGHT_COLORS[fill] : "none"}" stroke="${LIGHT_COLORS[stroke]}"
+  return markup`<path class="${kind}" d="${d}" fill="${fill ? LIGHT_COLORS[fill] : "none"}" stroke="${LIGHT_COLORS[stroke]}"
     stroke-width="${strokeWidth}" stroke-dasharray="${strokeDasharray}" stroke-linejoin="round" transform="${transform}"/>`;
 }
 
-function renderLabel({ text, x, y, textAnchor, fill }: ChartLabel): Markup {
-  return markup`<text x="${x}" y="${y}" text-anchor="${textAnchor}" fill="${LIGHT_COLORS[fill]}">${text}</text>`;
+function renderLabel({
+  kind,
+  text,
+  x,
+  y,
+  textAnchor,
+  fill,
+}: ChartLabel): Markup {
+  return markup`<text class="${kind}" x="${x}" y="${y}" text-anchor="${textAnchor}" fill="${LIGHT_COLORS[fill]}">${text}</text>`;
 }
 
-function renderLegendItem(line: ChartLine): Markup {
+/** Names the line as the tables do. A logger that left and came back is one line and two sensors. */
+function renderLegendItem(line: ChartLine, sensors: SensorFigures[]): Markup {
+  const labels = sensors
+    .filter(({ segment }) => line.segments.includes(segment))
+    .map(({ label }) => label);
   const { width, height } = LEGEND_SWATCH_SIZE;
-  return markup`<span class="legend"><svg width="${width}" height="${height}">${createLegendSwatch(line).map(renderPath)}</svg>${line.label}</span>`;
+  return markup`<span class="legend"><svg width="${width}" height="${height}">${createLegendSwatch(line).map(renderPath)}</svg>${labels.join(", ")}</span>`;
 }
 
 export function renderChart(
   { quantity, lines }: QuantityChart,
+  sensors: SensorFigures[],
   { period, tempUnit }: ReportContent,
 ): Markup {
   const height = quantity === "rh" ? RH_CHART_HEIGHT : CHART_HEIGHT;
@@ -54,7 +67,7 @@ export function renderChart(
     markersPerLine: MARKERS_PER_LINE,
   });
   return markup`<div class="block">
-    <h3>${formatChartTitle(quantity, tempUnit)} ${lines.map(renderLegendItem)}</h3>
+    <h3>${formatChartTitle(quantity, tempUnit)} ${lines.map((line) => renderLegendItem(line, sensors))}</h3>
     <svg class="chart" viewBox="0 0 ${CHART_WIDTH} ${height}" font-size="${FONT_SIZE}">${paths.map(renderPath)}${labels.map(renderLabel)}</svg>
   </div>`;
 }

@@ -22,7 +22,7 @@ import {
   type MarkupValue,
 } from "@/utils/report/pdf/markup";
 import { formatDateTime, formatDuration } from "@/utils/timeFormat";
-import { formatValue } from "@/utils/valueFormat";
+import { formatInteger, formatValue } from "@/utils/valueFormat";
 
 const PEAK_PHRASES = { min: "falling to", max: "peaking at" } as const;
 
@@ -54,6 +54,11 @@ export function isUnfinished(
   );
 }
 
+/** Replaces the space after each number with a no-break space, so that a line never ends between a number and its unit or month. */
+function bindUnits(text: string): string {
+  return text.replace(/(\d) /g, "$1\u00A0");
+}
+
 function formatTimedValue(
   { value, time }: TimedValue,
   { metric, tempUnit }: FindingSubject,
@@ -81,7 +86,7 @@ function describeOnset(
 ): string {
   const onset = describeFirstExcursion(first, sensor);
   if (excursionCount === 1) return `${onset}.`;
-  return `${onset}; the longest of ${excursionCount} excursions began on ${formatDateTime(longest.from)} (${formatDuration(longest.durationSeconds)}).`;
+  return `${onset}. The longest of ${formatInteger(excursionCount)} excursions lasted ${formatDuration(longest.durationSeconds)} from ${formatDateTime(longest.from)}.`;
 }
 
 function describeBreach(
@@ -99,7 +104,7 @@ function describeBreach(
   const ending =
     isUnfinished(last, sensor, metric) &&
     ` It was still ${BOUND_DIRECTIONS[last.bound]} at the last reading.`;
-  return markup`<b>${breach} for ${duration}, ${PEAK_PHRASES[first.bound]} ${formatTimedValue(peak, subject)}.</b> ${describeOnset(excursions, sensor)}${ending}`;
+  return markup`<b>${breach} for ${duration}, ${PEAK_PHRASES[first.bound]} ${formatTimedValue(peak, subject)}.</b><br>${bindUnits(describeOnset(excursions, sensor))}${ending}`;
 }
 
 function describeRange(
@@ -111,13 +116,18 @@ function describeRange(
   const [minText, maxText] = [min, max].map(({ value }) =>
     formatValue(value, metric, tempUnit),
   );
-  const range =
-    minText === maxText
-      ? `was ${maxText}`
-      : `ranged from ${minText} to a peak of ${formatTimedValue(max, subject)}`;
-  return limits
-    ? `${QUANTITY_LABELS[metric]} ${range}, within its limits (${formatLimits(limits, metric, tempUnit)}).`
-    : `${QUANTITY_LABELS[metric]} ${range}. No limits were set.`;
+  const label = QUANTITY_LABELS[metric];
+  const isConstant = minText === maxText;
+  if (limits) {
+    const range = isConstant
+      ? `at ${maxText}`
+      : `between ${minText} and ${maxText}`;
+    return `${label} stayed ${range}, within its limits (${formatLimits(limits, metric, tempUnit)}).`;
+  }
+  const range = isConstant
+    ? `was ${maxText}`
+    : `ranged from ${minText} to a peak of ${formatTimedValue(max, subject)}`;
+  return `${label} ${range}. No limits were set.`;
 }
 
 /** One finding for each breached limit, or else one for the range of the values. */

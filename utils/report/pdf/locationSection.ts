@@ -43,15 +43,22 @@ function renderAcclimation({
 }
 
 /** Renders nothing for a location without readings; the summary says so. */
-export function renderLocationSection(
+export async function renderLocationSection(
   section: SectionFigures,
   content: ReportContent,
-): Markup {
-  const [firstBlock, ...otherBlocks] = [
-    ...section.charts.map((chart) => renderChart(chart, content)),
-    ...renderStatisticsTables(section.sensors, content.tempUnit),
-    ...renderCalendarTables(section, content.tempUnit),
-  ];
+  yieldToEventLoop: () => Promise<void>,
+): Promise<Markup> {
+  const blocks: Markup[] = [];
+  for (const chart of section.charts) {
+    await yieldToEventLoop();
+    blocks.push(renderChart(chart, section.sensors, content));
+  }
+  await yieldToEventLoop();
+  blocks.push(...renderStatisticsTables(section.sensors, content.tempUnit));
+  await yieldToEventLoop();
+  blocks.push(...renderCalendarTables(section, content.tempUnit));
+
+  const [firstBlock, ...otherBlocks] = blocks;
   if (!firstBlock) return markup``;
   // A single location follows the summary directly, which puts its RH chart on the first page.
   return markup`<section class="${content.sections.length > 1 && "new-page"}">

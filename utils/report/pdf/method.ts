@@ -10,7 +10,7 @@ const METHOD_TEXTS = {
   "Means and durations":
     "A reading is one sensor's temperature and relative humidity (RH) at one time. It stands for the interval at which it was recorded: means are weighted by those intervals, and durations are their sum, rounded down. “Of the time” means of the time with readings. The first and last day or month of a table may be partial.",
   "Limits and excursions":
-    "The limits are those last set in the app for the logger at that location, applied to the whole period. A value equal to a limit is within it. Values are compared to 0.01 % and 0.01 °C and printed to 0.1. An excursion is an unbroken run of readings beyond one limit.",
+    "The limits are those last set in the app for the logger at that location, applied to the whole period. A value equal to a limit is within it. Values are compared in hundredths of a percent or of a degree Celsius, and printed to one decimal. An excursion is an unbroken run of readings beyond one limit.",
   "Gaps and coverage":
     "More than two intervals without a usable reading is a gap. Nothing is filled in, and a gap ends an excursion. Coverage is the share of the logger's time at the location, within the period, that is not in a gap.",
   "Suspect readings":

@@ -162,23 +162,35 @@ function listDownloadEntries(
   ];
 }
 
-export function renderProvenance({ sections, period }: ReportContent): Markup {
-  const sensors = sections.flatMap((section) =>
-    section.sensors.map((sensor) => ({
-      ...sensor,
-      label: joinMetadata(
-        sections.length > 1 && getSectionName(section),
-        sensor.label,
-      ),
-    })),
+function renderSectionProvenance(
+  section: SectionFigures,
+  { sections, period }: ReportContent,
+): Markup[] {
+  const { sensors } = section;
+  if (sensors.length === 0) return [];
+  const formatTitle = (title: string): string =>
+    joinMetadata(title, sections.length > 1 && getSectionName(section));
+  return [
+    ...renderFigureTable(
+      formatTitle("Loggers and coverage"),
+      SENSOR_COLUMNS,
+      sensors.map(createSensorRow),
+    ),
+    ...renderFigureTable(
+      formatTitle("Gaps"),
+      GAP_COLUMNS,
+      sensors.flatMap(listGapRows),
+    ),
+    ...renderEntries(
+      markup`<h3>${formatTitle("Clock corrections and lost records")}</h3>`,
+      listDownloadEntries(sensors, period),
+    ),
+  ];
+}
+
+export function renderProvenance(content: ReportContent): Markup {
+  const [firstBlock, ...otherBlocks] = content.sections.flatMap((section) =>
+    renderSectionProvenance(section, content),
   );
-  const [firstBlock, ...otherBlocks] = renderFigureTable(
-    "Loggers and coverage",
-    SENSOR_COLUMNS,
-    sensors.map(createSensorRow),
-  );
-  return markup`<div class="block"><h2>Where the data comes from</h2>${firstBlock}</div>
-    ${otherBlocks}
-    ${renderFigureTable("Gaps", GAP_COLUMNS, sensors.flatMap(listGapRows))}
-    ${renderEntries(markup`<h3>Clock corrections and lost records</h3>`, listDownloadEntries(sensors, period))}`;
+  return markup`<div class="block"><h2>Where the data comes from</h2>${firstBlock}</div>${otherBlocks}`;
 }

@@ -1,15 +1,25 @@
 import type { ReportContent } from "@/types/report.types";
+import { renderLocationSection } from "@/utils/report/pdf/locationSection";
 import { type Markup, markup } from "@/utils/report/pdf/markup";
 import { renderMethodAndSignature } from "@/utils/report/pdf/method";
 import { renderProvenance } from "@/utils/report/pdf/provenance";
 import { renderStyles } from "@/utils/report/pdf/styles";
 import { renderSummaryPage } from "@/utils/report/pdf/summaryPage";
 
-/** Returns the HTML to print. It is self-contained, and its content security policy forbids scripts and requests. */
-export function renderDocument(
+/**
+ * Returns the HTML to print. It is self-contained, and its content security policy forbids scripts and requests.
+ * Awaits `yieldToEventLoop` between the costly steps, so that the screen stays responsive.
+ */
+export async function renderDocument(
   content: ReportContent,
-  locationSections: Markup[],
-): string {
+  yieldToEventLoop: () => Promise<void>,
+): Promise<string> {
+  const locationSections: Markup[] = [];
+  for (const section of content.sections)
+    locationSections.push(
+      await renderLocationSection(section, content, yieldToEventLoop),
+    );
+  await yieldToEventLoop();
   return markup`<!DOCTYPE html>
 <html lang="en">
   <head>

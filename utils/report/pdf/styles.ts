@@ -7,6 +7,7 @@ const {
   onBand,
   onBandMuted,
   bandMark,
+  surface,
   ink,
   muted,
   inset,
@@ -63,8 +64,9 @@ dt { font-weight: 700; letter-spacing: 0.4pt; text-transform: uppercase; }
 table { width: 100%; border-collapse: collapse; }
 th, td { border-bottom: 0.5pt solid ${divider}; text-align: left; vertical-align: top; }
 .entries { table-layout: fixed; }
-.entries th { width: 23%; padding: 5pt 10pt 5pt 0; line-height: 1.25; }
-.entries td { padding: 4.5pt 0; }
+.entries th { width: 19%; padding: 5pt 10pt 5pt 0; line-height: 1.25; }
+.entries td { padding: 4.5pt 0 2.5pt; line-height: 1.35; }
+.entries td div { margin-bottom: 2pt; }
 .figures { font-size: 7.5pt; line-height: 1.25; font-variant-numeric: tabular-nums; }
 .figures th, .figures td { padding: 2.5pt 4pt; }
 .figures th, .figures .text { overflow-wrap: anywhere; }
@@ -73,11 +75,13 @@ th, td { border-bottom: 0.5pt solid ${divider}; text-align: left; vertical-align
 .figures .fixed { white-space: nowrap; }
 .figures .group-start { border-left: 0.5pt solid ${outline}; }
 .calendar { table-layout: fixed; }
-.calendar th, .calendar td { padding: 1.2pt 3pt; }
+.calendar th, .calendar td { padding: 0.75pt 3pt; line-height: 1.2; }
 .calendar .date { width: 14%; }
 .figures .breach { background: ${dangerWash}; color: ${danger}; font-weight: 700; }
 
 .chart { display: block; width: 100%; }
+.series-line { stroke-width: 1.2; }
+.threshold-label { paint-order: stroke; stroke: ${surface}; stroke-width: 3; stroke-linejoin: round; }
 .legend { display: inline-block; margin-left: 12pt; color: ${ink}; font-size: 8pt; font-weight: 400; }
 .legend svg { margin-right: 3pt; vertical-align: middle; }
 .method { font-size: 8pt; }

@@ -60,9 +60,9 @@ function renderFacts(content: ReportContent): Markup {
     </div>`;
 }
 
-/** States what the findings do not cover. */
+/** States what weakens the findings. */
 function listCaveats(
-  { segment, coverage }: SensorFigures,
+  { segment, coverage, summary }: SensorFigures,
   { period }: ReportContent,
 ): string[] {
   const caveats: string[] = [];
@@ -75,6 +75,14 @@ function listCaveats(
     caveats.push(
       `Readings cover ${formatCoverage(coverage)} of the time, with ${formatCount(coverage.gaps.length, "gap")}.`,
     );
+  if (summary.suspectCount > 0)
+    caveats.push(
+      `Includes ${formatCount(summary.suspectCount, "suspect reading")}, counted as 0 or 100 %.`,
+    );
+  if (summary.timeEstimatedCount > 0)
+    caveats.push(
+      `The time of ${formatCount(summary.timeEstimatedCount, "reading")} is estimated.`,
+    );
   return caveats;
 }
 
@@ -83,20 +91,15 @@ function createSensorEntry(
   content: ReportContent,
 ): Entry {
   const { label, segment, readingCount } = sensor;
-  const isLoggerNamed = label !== CHANNEL_LABELS[segment.channel];
-  const heading = isLoggerNamed
-    ? label
-    : markup`${label}<br><small>${segment.loggerName}</small>`;
+  const heading = markup`${label}<br><small>${segment.loggerName}</small>`;
   if (readingCount === 0)
     return { heading, lines: ["No readings in this period."] };
   const { tempUnit } = content;
   const findings = METRICS.flatMap((metric) =>
     listFindings({ sensor, metric, tempUnit }),
   );
-  const caveats = listCaveats(sensor, content).map(
-    (caveat) => markup`<i>${caveat}</i>`,
-  );
-  return { heading, lines: [...findings, ...caveats] };
+  const caveats = listCaveats(sensor, content).join(" ");
+  return { heading, lines: [...findings, markup`<i>${caveats}</i>`] };
 }
 
 function listSectionEntries(
@@ -123,15 +126,18 @@ function listSectionEntries(
 
 export function renderSummaryPage(content: ReportContent): Markup {
   const { title, reference, createdAt, sections, notes } = content;
-  const summaries = sections.map((section, index) =>
-    renderEntries(
-      [
-        index === 0 && markup`<h2>Summary</h2>`,
-        sections.length > 1 && markup`<h3>${getSectionName(section)}</h3>`,
-      ],
+  // The first location must start on the first page. Each later one stays together with its name.
+  const summaries = sections.map((section, index) => {
+    const headings = [
+      index === 0 && markup`<h2>Summary</h2>`,
+      sections.length > 1 && markup`<h3>${getSectionName(section)}</h3>`,
+    ];
+    const entries = renderEntries(
+      headings,
       listSectionEntries(section, content),
-    ),
-  );
+    );
+    return index === 0 ? entries : markup`<div class="block">${entries}</div>`;
+  });
   return markup`<header>
       <div class="brand">${BRAND_MARK}Stillgrain <span>Report ${reference} · ${formatDateTime(createdAt)}</span></div>
       <h1>${title}</h1>

@@ -5,7 +5,7 @@ import {
 } from "@/utils/report/pdf/markup";
 
 // Two blocks of this many single-line rows fit on a page.
-const MAX_ROWS_PER_BLOCK = 24;
+const MAX_ROWS_PER_BLOCK = 25;
 
 /** `text` wraps; `fixed` does not; `number` does not and is right-aligned. */
 export type Column = [heading: string, kind: "text" | "fixed" | "number"];
