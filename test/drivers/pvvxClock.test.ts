@@ -92,6 +92,18 @@ test("records that share a timestamp after the clock is set back are all kept", 
   );
 });
 
+test("a record between two settings by another phone follows the preceding record", async () => {
+  const { logger, advanceIntervals, connectBriefly, evaluateTimes } =
+    createFixture();
+  await advanceIntervals(1);
+  await connectBriefly();
+  logger.setClockOffset(-3 * HOUR_SECONDS);
+  await advanceIntervals(1);
+  logger.setClockOffset(5 * HOUR_SECONDS);
+
+  expect(await evaluateTimes()).toEqual([EXACT, CORRECT_ESTIMATE]);
+});
+
 test("after a battery change, only the later records are shifted, and all are marked estimated", async () => {
   const { logger, advanceIntervals, connectBriefly, evaluateTimes } =
     createFixture();

@@ -72,6 +72,20 @@ function inferReadingAtOwnSet(
   return { ...before, phoneTime: lastSetTime, loggerTime: lastSetTime };
 }
 
+/** Null when the anchor's offset would date the record outside its span, which proves a hidden jump. */
+function keepPlausibleAnchor(
+  anchor: ClockReading | null,
+  time: EpochSeconds,
+  { before, after }: ClockSpan,
+): ClockReading | null {
+  if (!anchor || !before || !after) return anchor;
+  const phoneTime = time + anchor.phoneTime - anchor.loggerTime;
+  const isInSpan =
+    phoneTime >= before.phoneTime - CLOCK_TOLERANCE_SECONDS &&
+    phoneTime <= after.phoneTime + CLOCK_TOLERANCE_SECONDS;
+  return isInSpan ? anchor : null;
+}
+
 function createAnchorLookup(span: ClockSpan): AnchorLookup {
   const { before, after, records } = span;
   // Records after the last reading were logged during this connection.
@@ -99,8 +113,10 @@ function createAnchorLookup(span: ClockSpan): AnchorLookup {
       time > lastSetTime + intervalSeconds;
     if (followsLastSet) return { before: null, after, hasUnlocatedJump: false };
     return {
-      before: index < firstJumpIndex ? before : null,
-      after: index >= lastJumpIndex ? after : null,
+      before:
+        index < firstJumpIndex ? keepPlausibleAnchor(before, time, span) : null,
+      after:
+        index >= lastJumpIndex ? keepPlausibleAnchor(after, time, span) : null,
       hasUnlocatedJump: lastSetTime !== null,
     };
   };
