@@ -11,7 +11,7 @@ const SHORTENED_REPORT_BYTES = 0.9 * MAX_ATTACHMENT_BYTES;
 
 const READING_CELLS_BYTES = ",2026-11-01T01:30:00-04:00,21.39,42.59,900,\r\n"
   .length;
-const PDF_BYTES_PER_SECTION = 100 * KILOBYTE;
+const PDF_BYTES_PER_SECTION = 200 * KILOBYTE;
 
 /** Estimates the size of the PDF and the CSV together. */
 export function estimateReportBytes(sections: ReportSection[]): number {

@@ -21,7 +21,7 @@ import {
   markup,
   type MarkupValue,
 } from "@/utils/report/pdf/markup";
-import { formatDateTime, formatDuration } from "@/utils/timeFormat";
+import { formatDate, formatDateTime, formatDuration } from "@/utils/timeFormat";
 import { formatInteger, formatValue } from "@/utils/valueFormat";
 
 const PEAK_PHRASES = { min: "falling to", max: "peaking at" } as const;
@@ -86,7 +86,7 @@ function describeOnset(
 ): string {
   const onset = describeFirstExcursion(first, sensor);
   if (excursionCount === 1) return `${onset}.`;
-  return `${onset}. The longest of ${formatInteger(excursionCount)} excursions lasted ${formatDuration(longest.durationSeconds)} from ${formatDateTime(longest.from)}.`;
+  return `${onset}. The longest of ${formatInteger(excursionCount)} excursions lasted ${formatDuration(longest.durationSeconds)} from ${formatDate(longest.from)}.`;
 }
 
 function describeBreach(

@@ -55,6 +55,7 @@ export async function renderLocationSection(
   }
   await yieldToEventLoop();
   blocks.push(...renderStatisticsTables(section.sensors, content.tempUnit));
+  if (section.acclimation) blocks.push(renderAcclimation(section.acclimation));
   await yieldToEventLoop();
   blocks.push(...renderCalendarTables(section, content.tempUnit));
 
@@ -64,6 +65,5 @@ export async function renderLocationSection(
   return markup`<section class="${content.sections.length > 1 && "new-page"}">
     <div class="block">${renderHeading(section)}${firstBlock}</div>
     ${otherBlocks}
-    ${section.acclimation && renderAcclimation(section.acclimation)}
   </section>`;
 }

@@ -1,7 +1,11 @@
 import { LOGGER_MODELS } from "@/constants/loggerModels";
 import { MINUTE_SECONDS } from "@/constants/time";
 import type { TimeRange } from "@/types/common.types";
-import type { ReportContent, SensorFigures } from "@/types/report.types";
+import type {
+  ReportContent,
+  SectionFigures,
+  SensorFigures,
+} from "@/types/report.types";
 import { formatClockError } from "@/utils/downloadText";
 import {
   formatCoverage,
