@@ -98,3 +98,13 @@ test("a change that conflicts with the stored other limit is refused", async () 
     userMessage: "Ambient RH min must be below RH max.",
   });
 });
+
+test("history that recovered under the old limit is not merged into the old limit's event", async () => {
+  const fixture = await createOpenBreach();
+  await fixture.saveThreshold({ max: 47 }, EDIT_TIME);
+  await fixture.download(getTime("09:45"), [62, 55]);
+  expect(await fixture.listAlerts()).toMatchObject([
+    { limit: 47, occurredAt: getTime("09:45") },
+    { limit: 60, occurredAt: getTime("10:07") },
+  ]);
+});

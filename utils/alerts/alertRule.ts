@@ -70,6 +70,13 @@ function mayPredateLiveValue(sample: Sample, liveTime: EpochSeconds): boolean {
   );
 }
 
+function hasRecovered({ bound, limit }: Breach, value: number): boolean {
+  return (
+    !isBeyond(bound, value, limit) &&
+    roundToHundredths(Math.abs(value - limit)) >= HYSTERESIS
+  );
+}
+
 /** Returns why `sample` ends the breach that covers it, or null when the breach continues. */
 function getEndReason(breach: Breach, sample: Sample): BreachEndReason | null {
   const { bound, limit, live } = breach;
@@ -79,22 +86,29 @@ function getEndReason(breach: Breach, sample: Sample): BreachEndReason | null {
   if (isBeyond(bound, value, limit)) return null;
   if (live && mayPredateLiveValue(sample, live.firstAt)) return null;
 
-  const hasRecovered = roundToHundredths(Math.abs(value - limit)) >= HYSTERESIS;
   const breachedBound = getBreachedBound(value, limits);
   const crossesOtherLimit = breachedBound !== null && breachedBound !== bound;
-  return hasRecovered || crossesOtherLimit ? sample.source : null;
+  return hasRecovered(breach, value) || crossesOtherLimit
+    ? sample.source
+    : null;
 }
 
 function endCoveringBreach(timeline: Breach[], sample: Sample): void {
   const index = findBreachIndex(timeline, sample.time);
   if (index < 0 || timeline[index].endedAt <= sample.time) return;
-  const endReason = getEndReason(timeline[index], sample);
-  if (endReason)
-    timeline.splice(
-      index,
-      1,
-      ...endBreach(timeline[index], sample.time, endReason),
-    );
+  const breach = timeline[index];
+  const nextBreach = timeline.at(index + 1);
+  const endReason = getEndReason(breach, sample);
+  if (endReason) {
+    timeline.splice(index, 1, ...endBreach(breach, sample.time, endReason));
+  } else if (
+    nextBreach?.bound === breach.bound &&
+    breach.endReason === null &&
+    hasRecovered(nextBreach, sample.value)
+  ) {
+    // The next breach has another limit, under which this value is a recovery, so the two must not merge.
+    timeline[index] = { ...breach, endReason: sample.source };
+  }
 }
 
 function addSample(breach: Breach, { time, value, source }: Sample): Breach {
