@@ -12,22 +12,30 @@ const LARGE_TABLE_KEYS = {
   reading_rollups: "series_id, level, bucket_index",
 };
 
+/** Returns one statement for each full chunk of the large tables. */
+async function listChunkDeletions(db: DatabaseHandle): Promise<string[]> {
+  const statements: string[] = [];
+  for (const [tableName, key] of Object.entries(LARGE_TABLE_KEYS)) {
+    const [[rowCount]] = await db.execute<[number]>(
+      `SELECT count(*) FROM ${tableName}`,
+    );
+    const statement = `DELETE FROM ${tableName} WHERE (${key}) IN
+      (SELECT ${key} FROM ${tableName} ORDER BY ${key} LIMIT ${DELETE_CHUNK_SIZE})`;
+    const chunkCount = Math.floor(rowCount / DELETE_CHUNK_SIZE);
+    statements.push(...new Array<string>(chunkCount).fill(statement));
+  }
+  return statements;
+}
+
 /** Empties every table. The large ones go in chunks, since a running statement cannot be cancelled. */
 export async function deleteAllRowsInChunks(
   db: DatabaseHandle,
-  afterChunk: () => Promise<void>,
+  afterChunk: (fraction: number) => Promise<void>,
 ): Promise<void> {
-  for (const [tableName, key] of Object.entries(LARGE_TABLE_KEYS)) {
-    const keyQuery = `SELECT ${key} FROM ${tableName} ORDER BY ${key} LIMIT 1 OFFSET ${DELETE_CHUNK_SIZE}`;
-    let [endKey] = await db.execute(keyQuery);
-    while (endKey) {
-      await db.execute(
-        `DELETE FROM ${tableName} WHERE (${key}) < (?, ?, ?)`,
-        endKey,
-      );
-      await afterChunk();
-      [endKey] = await db.execute(keyQuery);
-    }
+  const statements = await listChunkDeletions(db);
+  for (const [index, statement] of statements.entries()) {
+    await db.execute(statement);
+    await afterChunk((index + 1) / statements.length);
   }
   await deleteAllRows(db);
   // deleteAllRows defers foreign keys; a restored row without its parent must fail at its insert.

@@ -1,9 +1,16 @@
 import { Mutex } from "async-mutex";
 
 import { getDataSummary } from "@/database/backupReads";
-import { truncateWriteAheadLog } from "@/database/restoreWrites";
+import type { DatabaseHandle } from "@/database/connection";
+import {
+  deleteAllRowsInChunks,
+  truncateWriteAheadLog,
+} from "@/database/restoreWrites";
 import { ArchiveReader } from "@/services/backup/ArchiveReader";
-import { createCheckpoint } from "@/services/backup/checkpoint";
+import {
+  createCheckpoint,
+  splitCheckpoint,
+} from "@/services/backup/checkpoint";
 import { ContentImporter } from "@/services/backup/ContentImporter";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { DownloadService } from "@/services/DownloadService";
@@ -14,6 +21,9 @@ import type { JobOptions } from "@/types/job.types";
 import type { ByteReader } from "@/types/ports.types";
 import { AppError } from "@/utils/errors";
 import { parsePreferences } from "@/utils/preferences";
+
+/** The time to delete a reading relative to the time to insert one, which weights the progress. */
+const DELETION_COST_RATIO = 0.5;
 
 type Dependencies = Pick<
   CoreDependencies,
@@ -84,19 +94,12 @@ export class RestoreService {
   }
 
   private async restoreFile(file: ByteReader, job: JobOptions): Promise<void> {
-    const { clock, database, notifier, reports, reportError } =
-      this.dependencies;
+    const { database, notifier, reports, reportError } = this.dependencies;
     const archive = await ArchiveReader.open(file);
     const manifest = await archive.readManifest();
-    const checkpoint = createCheckpoint(clock, job);
     try {
       await database.write((db) =>
-        new ContentImporter(
-          this.dependencies,
-          db,
-          archive,
-          checkpoint,
-        ).importContent(manifest),
+        this.replaceRows(db, archive, manifest, job),
       );
       await this.restorePreferences(manifest).catch(reportError);
       await notifier.dismissAll().catch(reportError);
@@ -105,6 +108,28 @@ export class RestoreService {
       await reports.removeOrphanedFiles().catch(reportError);
       await database.read(truncateWriteAheadLog).catch(reportError);
     }
+  }
+
+  private async replaceRows(
+    db: DatabaseHandle,
+    archive: ArchiveReader,
+    manifest: BackupManifest,
+    job: JobOptions,
+  ): Promise<void> {
+    const deletionCost =
+      (await getDataSummary(db)).readingCount * DELETION_COST_RATIO;
+    const totalCost = Math.max(1, deletionCost + manifest.summary.readingCount);
+    const [deletionCheckpoint, importCheckpoint] = splitCheckpoint(
+      createCheckpoint(this.dependencies.clock, job),
+      deletionCost / totalCost,
+    );
+    await deleteAllRowsInChunks(db, deletionCheckpoint);
+    await new ContentImporter(
+      this.dependencies,
+      db,
+      archive,
+      importCheckpoint,
+    ).importContent(manifest);
   }
 
   private async restorePreferences(manifest: BackupManifest): Promise<void> {

@@ -4,11 +4,7 @@ import type { DatabaseHandle } from "@/database/connection";
 import { findInconsistency } from "@/database/consistency";
 import { restoreReadingRows } from "@/database/readingWrites";
 import { insertReport } from "@/database/reports";
-import {
-  deleteAllRowsInChunks,
-  insertBackupRows,
-  isConstraintError,
-} from "@/database/restoreWrites";
+import { insertBackupRows, isConstraintError } from "@/database/restoreWrites";
 import type { ArchiveReader } from "@/services/backup/ArchiveReader";
 import type { Checkpoint } from "@/services/backup/checkpoint";
 import {
@@ -31,7 +27,7 @@ const TABLES_BY_NAME = new Map<string, BackupTable>(
 );
 const COUNT_FIELDS = ["loggerCount", "readingCount", "reportCount"] as const;
 
-/** Replaces all rows with a backup's records and stages its report files. Runs inside the restore's transaction. */
+/** Inserts a backup's records into empty tables and stages its report files. Runs inside the restore's transaction. */
 export class ContentImporter {
   constructor(
     private readonly dependencies: Pick<CoreDependencies, "device" | "files">,
@@ -43,7 +39,6 @@ export class ContentImporter {
   /** `manifest` is the record that has already been read. */
   async importContent(manifest: BackupManifest): Promise<void> {
     const { archive, db } = this;
-    await deleteAllRowsInChunks(db, () => this.reportProgress());
     while (archive.hasUnreadContent()) {
       await this.importRecord(await archive.readRecord());
       await this.reportProgress();
