@@ -68,7 +68,7 @@ function decodeQuality(flags: number): ReadingQuality {
   return flags & SUSPECT_FLAG ? "suspect" : "ok";
 }
 
-function decodeReading(row: ReadingRow): StoredReading {
+export function decodeReading(row: ReadingRow): StoredReading {
   const [recordedAt, seq, temp, rh, intervalSeconds, flags] = row;
   return {
     recordedAt,

@@ -12,6 +12,7 @@ import type {
   LimitSummary,
   PeriodSummary,
   ReadingSummary,
+  StoredReading,
 } from "@/types/history.types";
 import type { Location } from "@/types/location.types";
 import type { Logger } from "@/types/logger.types";
@@ -70,6 +71,12 @@ export interface ReportOptions extends ReportText {
 
 /** The author and the unit default to the preferences, and a blank title to one made from the locations. */
 export type ReportRequest = ReportSelection & Partial<ReportOptions>;
+
+/** What a CSV row says about a reading besides its time and values. */
+export type ReadingAttributes = Pick<
+  StoredReading,
+  "intervalSeconds" | "quality" | "isTimeEstimated" | "source"
+>;
 
 /** One series during one placement. */
 export interface ReportSensor {

@@ -1,7 +1,12 @@
-import { getExportChunk } from "@/database/readingPages";
+import {
+  getReadingColumns,
+  type ReadingColumns,
+  type ReadingCursor,
+} from "@/database/readingColumns";
+import { clipToSegment } from "@/database/readingRows";
 import type { CoreDependencies } from "@/services/CoreDependencies";
+import { createCsvRowFormatter } from "@/services/reports/csvRows";
 import type { JobOptions } from "@/types/job.types";
-import type { StoredReading } from "@/types/history.types";
 import type { TempUnit } from "@/types/preferences.types";
 import type {
   ReportSection,
@@ -9,14 +14,10 @@ import type {
   ReportSource,
 } from "@/types/report.types";
 import { throwIfAborted } from "@/utils/errors";
-import {
-  createCsvRowFormatter,
-  formatCsvHeader,
-  formatSensorCells,
-} from "@/utils/report/csvFormat";
+import { formatCsvHeader, formatSensorCells } from "@/utils/report/csvFormat";
 
-// About 200 kB of text. The query for each chunk runs off the JavaScript thread, which yields it between chunks.
-const ROWS_PER_CHUNK = 2_500;
+// About 350 kB of text. The query for each chunk runs off the JavaScript thread, which yields it between chunks.
+const ROWS_PER_CHUNK = 4_000;
 
 interface CsvExport extends JobOptions {
   path: string;
@@ -35,22 +36,27 @@ export async function writeCsv(
   const writer = await files.openWriter(path);
   let writtenCount = 0;
 
+  function readChunk(cursor: ReadingCursor): Promise<ReadingColumns> {
+    return database.read((db) => getReadingColumns(db, cursor, ROWS_PER_CHUNK));
+  }
+
   async function writeSensorRows(
     section: ReportSection,
     sensor: ReportSensor,
   ): Promise<void> {
     const sensorCells = formatSensorCells(section, sensor);
-    let readings: StoredReading[] = [];
-    do {
-      const afterKey = readings.at(-1) ?? null;
-      readings = await database.read((db) =>
-        getExportChunk(db, sensor.segment, period, afterKey, ROWS_PER_CHUNK),
-      );
-      await writer.write(encoder.encode(formatRows(sensorCells, readings)));
+    let cursor: ReadingCursor | null = {
+      ...clipToSegment(period, sensor.segment),
+      skipCount: 0,
+    };
+    while (cursor) {
+      const columns = await readChunk(cursor);
+      await writer.write(encoder.encode(formatRows(sensorCells, columns)));
       throwIfAborted(signal);
-      writtenCount += readings.length;
+      writtenCount += columns.times.length;
       onProgress(writtenCount / readingCount);
-    } while (readings.length === ROWS_PER_CHUNK);
+      cursor = columns.nextCursor;
+    }
   }
 
   try {

@@ -121,19 +121,22 @@ test("tells the repeated hour at the end of daylight saving time apart by its of
   ]);
 });
 
-test("neither loses nor doubles readings that share a time across a chunk boundary", async () => {
-  const readings = createReadings(repeatValue(45, 5_000)).map(
-    (reading, index) => ({
-      ...reading,
-      recordedAt: getReadingTime(Math.floor(index / 3)),
-      rh: index / 100,
-    }),
-  );
-  const { rows } = await buildAmbientReport(readings);
-  expect(rows.map((row) => Number(row["RH (%)"]))).toEqual(
-    readings.map((reading) => reading.rh),
-  );
-});
+test.each([3, 9_000])(
+  "neither loses nor doubles a reading at a chunk boundary when %i share a time",
+  async (sharingCount) => {
+    const readings = createReadings(repeatValue(45, 9_000)).map(
+      (reading, index) => ({
+        ...reading,
+        recordedAt: getReadingTime(Math.floor(index / sharingCount)),
+        rh: index / 100,
+      }),
+    );
+    const { rows } = await buildAmbientReport(readings);
+    expect(rows.map((row) => Number(row["RH (%)"]))).toEqual(
+      readings.map((reading) => reading.rh),
+    );
+  },
+);
 
 test.each([
   "2026-03-08T07:00:00Z",

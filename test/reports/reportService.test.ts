@@ -60,7 +60,7 @@ describe("building", () => {
 
   it("estimates the size within 10 %", async () => {
     await app.seedHistory(
-      [createReadings(repeatValue(45.25, 10_000), { tempC: 21.39 })],
+      [createReadings(repeatValue(45.25, 15_000), { tempC: 21.39 })],
       { nickname: "Küche 🪵".repeat(5) },
     );
     const { sections } = await app.services.database.read((db) =>

@@ -1,12 +1,17 @@
 // RFC 4180 text. docs/report-format.md describes the columns.
 import { CHANNEL_LABELS } from "@/constants/channels";
-import type { StoredReading } from "@/types/history.types";
 import type { TempUnit } from "@/types/preferences.types";
 import type { Metric, ReadingQuality } from "@/types/reading.types";
-import type { ReportSection, ReportSensor } from "@/types/report.types";
-import { memoizeFormatter } from "@/utils/report/memoizeFormatter";
-import { createTimestampFormatter } from "@/utils/report/timestampFormat";
-import { roundToHundredths, toDisplayValue } from "@/utils/units";
+import type {
+  ReadingAttributes,
+  ReportSection,
+  ReportSensor,
+} from "@/types/report.types";
+import {
+  fromHundredths,
+  roundToHundredths,
+  toDisplayValue,
+} from "@/utils/units";
 import { getUnitSymbol } from "@/utils/valueFormat";
 
 const BYTE_ORDER_MARK = "\uFEFF";
@@ -27,22 +32,25 @@ function formatTextCell(text: string): string {
     : inertText;
 }
 
-/** Keeps the stored hundredths, so that the PDF's figures can be recomputed: "21.39", "21.5", "-5.0". */
-function formatValueCell(
-  value: number | null,
+/** Keeps the stored precision, so that the PDF's figures can be recomputed: "21.39", "21.5", "-5.0". */
+export function formatValueCell(
+  hundredths: number | null,
   metric: Metric,
   tempUnit: TempUnit,
 ): string {
-  if (value === null) return "";
-  const displayValue = toDisplayValue(value, metric, tempUnit);
-  return roundToHundredths(displayValue).toFixed(2).replace(/0$/, "");
+  if (hundredths === null) return "";
+  const value = toDisplayValue(fromHundredths(hundredths), metric, tempUnit);
+  return roundToHundredths(value).toFixed(2).replace(/0$/, "");
 }
 
-function formatFlagsCell(reading: StoredReading): string {
-  let flags = QUALITY_FLAGS[reading.quality];
-  if (reading.isTimeEstimated) flags += " time-estimated";
-  if (reading.source === "live") flags += " live";
-  return flags.trimStart();
+/** The Interval and Flags cells and the line break. */
+export function formatRowEnd(reading: ReadingAttributes): string {
+  const flags = [
+    QUALITY_FLAGS[reading.quality],
+    reading.isTimeEstimated && "time-estimated",
+    reading.source === "live" && "live",
+  ];
+  return `${reading.intervalSeconds},${flags.filter(Boolean).join(" ")}\r\n`;
 }
 
 export function formatCsvHeader(tempUnit: TempUnit): string {
@@ -62,25 +70,4 @@ export function formatSensorCells(
   ]
     .map(formatTextCell)
     .join(",");
-}
-
-/** The returned formatter caches the text of each value, so one instance should serve a whole file. */
-export function createCsvRowFormatter(
-  tempUnit: TempUnit,
-): (sensorCells: string, readings: StoredReading[]) => string {
-  const formatTimestamp = createTimestampFormatter();
-  const formatTemperature = memoizeFormatter((tempC: number | null) =>
-    formatValueCell(tempC, "tempC", tempUnit),
-  );
-  const formatRh = memoizeFormatter((rh: number | null) =>
-    formatValueCell(rh, "rh", tempUnit),
-  );
-  return (sensorCells, readings) => {
-    let rows = "";
-    for (const reading of readings) {
-      const { recordedAt, tempC, rh, intervalSeconds } = reading;
-      rows += `${sensorCells},${formatTimestamp(recordedAt)},${formatTemperature(tempC)},${formatRh(rh)},${intervalSeconds},${formatFlagsCell(reading)}\r\n`;
-    }
-    return rows;
-  };
 }

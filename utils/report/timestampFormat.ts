@@ -1,8 +1,6 @@
 import { DAY_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import { memoizeFormatter } from "@/utils/report/memoizeFormatter";
-import { formatTime } from "@/utils/timeFormat";
-import { isInRange } from "@/utils/timeRange";
 
 /** A range with one local date and one UTC offset. */
 interface DateSpan extends TimeRange {
@@ -16,6 +14,22 @@ function getOffsetSeconds(time: EpochSeconds): number {
   return -new Date(time * 1000).getTimezoneOffset() * MINUTE_SECONDS;
 }
 
+/** "1970-01-01T00:00:00.000Z". Several times faster than date-fns. */
+function formatUtcTime(time: EpochSeconds): string {
+  return new Date(time * 1000).toISOString();
+}
+
+/** "01:30:00" */
+function formatSecondOfDay(secondOfDay: number): string {
+  return formatUtcTime(secondOfDay).slice(11, 19);
+}
+
+/** "-04:00" */
+function formatOffset(offsetSeconds: number): string {
+  const sign = offsetSeconds < 0 ? "-" : "+";
+  return sign + formatSecondOfDay(Math.abs(offsetSeconds)).slice(0, 5);
+}
+
 function createDateSpan(from: EpochSeconds): DateSpan {
   const offsetSeconds = getOffsetSeconds(from);
   const dayIndex = Math.floor((from + offsetSeconds) / DAY_SECONDS);
@@ -23,21 +37,13 @@ function createDateSpan(from: EpochSeconds): DateSpan {
   const nextMidnight = midnight + DAY_SECONDS;
   // Before a change of offset later that day, the span is valid for one second only.
   const isOffsetConstant = getOffsetSeconds(nextMidnight - 1) === offsetSeconds;
-  const [dateText, offsetText] = formatTime(from, "yyyy-MM-dd'T' xxx").split(
-    " ",
-  );
   return {
     from,
     to: isOffsetConstant ? nextMidnight : from + 1,
     midnight,
-    dateText,
-    offsetText,
+    dateText: formatUtcTime(dayIndex * DAY_SECONDS).slice(0, 11),
+    offsetText: formatOffset(offsetSeconds),
   };
-}
-
-/** "HH:mm:ss" */
-function formatSecondOfDay(secondOfDay: number): string {
-  return new Date(secondOfDay * 1000).toISOString().slice(11, 19);
 }
 
 /**
@@ -48,7 +54,7 @@ export function createTimestampFormatter(): (time: EpochSeconds) => string {
   const formatClockTime = memoizeFormatter(formatSecondOfDay);
   let span = createDateSpan(0);
   return (time) => {
-    if (!isInRange(time, span)) span = createDateSpan(time);
+    if (time < span.from || time >= span.to) span = createDateSpan(time);
     return (
       span.dateText + formatClockTime(time - span.midnight) + span.offsetText
     );
