@@ -83,7 +83,7 @@ async function assertStoredHistory(db: DatabaseHandle, runner: ScheduleRunner) {
   }
 }
 
-async function checkSchedule(schedule: Schedule) {
+export async function checkSchedule(schedule: Schedule) {
   const app = await createTestServices();
   try {
     const runner = new ScheduleRunner(app, schedule);

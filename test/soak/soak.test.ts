@@ -1,5 +1,5 @@
-import { runSoak } from "@/test/soak/runSoak";
-import { LOGGER_KINDS } from "@/test/soak/schedule";
+import { checkSchedule, runSoak } from "@/test/soak/runSoak";
+import { LOGGER_KINDS, type Schedule } from "@/test/soak/schedule";
 
 test.each(LOGGER_KINDS)(
   "random fault schedules keep the history of %s intact",
@@ -9,3 +9,21 @@ test.each(LOGGER_KINDS)(
     expect(failureReport).toBeNull();
   },
 );
+
+test("a Ruuvi sample logged during a read does not mask a lost one", async () => {
+  const schedule: Schedule = {
+    loggerKind: "ruuviTag",
+    climateSeed: 0,
+    driftPpm: 0,
+    earlierSteps: [],
+    steps: [
+      { kind: "waitIntervals", intervalCount: 1, extraSeconds: 298 },
+      {
+        kind: "download",
+        fault: { kind: "lostFrame", afterRecordCount: 0, frameCount: 3 },
+      },
+    ],
+  };
+
+  await expect(checkSchedule(schedule)).resolves.toBeUndefined();
+});

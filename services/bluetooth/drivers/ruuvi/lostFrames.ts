@@ -62,7 +62,12 @@ export async function assertNoFrameLost(
     );
   }
   if (isUnbrokenSinceAnchor(read)) return;
-  const sampleCount = await countSamples(tag, range, signal);
+  // A sample logged after the read began must be counted too, or it would mask a lost one.
+  const newest = records.at(-1);
+  const to = newest
+    ? Math.max(range.to, newest.time + newest.intervalSeconds / 2)
+    : range.to;
+  const sampleCount = await countSamples(tag, { ...range, to }, signal);
   if (sampleCount > records.length) {
     throw new LoggerError(
       "malformedData",
