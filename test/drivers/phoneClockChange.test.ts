@@ -23,3 +23,17 @@ describe.each(["ruuviTag", "sensirion"] as const)("%s", (kind) => {
     },
   );
 });
+
+test("correcting the phone's clock by 1 h is not taken for an SHT43's drift", async () => {
+  const { phone, logger, downloadHistory, advanceIntervals } =
+    createDriverFixture(SIMULATED_LOGGER_FACTORIES.sensirion);
+  phone.clockOffsetSeconds = -HOUR_SECONDS;
+  logger.holdRecords(100);
+  await downloadHistory();
+  phone.clockOffsetSeconds = 0;
+  await advanceIntervals(600);
+
+  const [firstNewRecord] = await downloadHistory();
+
+  expect(firstNewRecord.time).toBe(logger.log.getRecord(100).trueTime);
+});

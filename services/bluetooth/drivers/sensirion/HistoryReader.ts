@@ -28,8 +28,8 @@ import { LoggerError } from "@/utils/loggerError";
 // Requests are even, since the SHT43 omits the newest sample from an odd one.
 const ENTIRE_LOG_COUNT = 65_534;
 const OVERLAP_SAMPLE_COUNT = ANCHOR_LENGTH + 2;
-/** The search for the anchor allows for the drift of the least precise variant. */
-const MAX_DRIFT_RATIO = 0.02;
+/** A request allows for the drift of the least precise variant. */
+const DUE_COUNT_FACTOR = 1.02;
 const SHT43_PAGE_SAMPLE_COUNT = 1_020;
 const PAGE_FULL_MESSAGE =
   "This logger cannot send reliable times until it has recorded two more readings. Nothing is lost. Try again then.";
@@ -62,32 +62,40 @@ export class HistoryReader {
       0,
       getEpochSeconds(this.context.clock) - anchor.time,
     );
-    const maxDriftSeconds = elapsedSeconds * MAX_DRIFT_RATIO;
     const dueCount =
-      (elapsedSeconds + maxDriftSeconds) / anchor.intervalSeconds;
+      (elapsedSeconds * DUE_COUNT_FACTOR) / anchor.intervalSeconds;
     const evenCount = 2 * Math.ceil((dueCount + OVERLAP_SAMPLE_COUNT) / 2);
 
     for (const requestCount of [
       Math.min(evenCount, ENTIRE_LOG_COUNT),
       ENTIRE_LOG_COUNT,
     ]) {
-      const isSaved = await this.runTransfer(requestCount, async (transfer) => {
-        if (
-          await this.createSaver(transfer).saveAfterAnchor(
-            anchor,
-            maxDriftSeconds,
-          )
-        )
-          return true;
+      const isSaved = await this.runTransfer(requestCount, (transfer) => {
         const isEntireLog =
           requestCount === ENTIRE_LOG_COUNT ||
           transfer.sampleCount < requestCount;
-        if (isEntireLog)
-          await this.writer.writeUnsavedRecords(transfer.records);
-        return isEntireLog;
+        return this.saveNewSamples(transfer, anchor, isEntireLog);
       });
       if (isSaved) return;
     }
+  }
+
+  /** Resolves to false, with nothing saved, when new samples may precede the transfer. */
+  private async saveNewSamples(
+    transfer: LogTransfer,
+    anchor: Bookmark,
+    isEntireLog: boolean,
+  ): Promise<boolean> {
+    const saver = this.createSaver(transfer);
+    if (transfer.intervalSeconds === anchor.intervalSeconds) {
+      if (await saver.saveAfterAnchor(anchor)) return true;
+      if (isEntireLog) await this.writer.writeUnsavedRecords(transfer.records);
+    } else if (isEntireLog) {
+      // An interval change erases the log, so every sample is new, whatever its values.
+      this.writer.isAnchorLost = true;
+      await saver.saveFromIndex(0);
+    }
+    return isEntireLog;
   }
 
   private createSaver(transfer: LogTransfer): TransferSaver {

@@ -29,20 +29,30 @@ export class LogTransfer {
   /** Those received so far, timed at the nominal interval. */
   readonly records: LogRecord[] = [];
   readonly sampleCount: number;
+  readonly intervalSeconds: number;
   private expectedFrameNumber = 1;
 
   constructor(
     private readonly queue: FrameQueue,
     private readonly header: TransferHeader,
-    private readonly headerTime: EpochSeconds,
+    readonly headerTime: EpochSeconds,
     private readonly maxDriftPpm: number,
   ) {
     this.sampleCount = header.sampleCount;
+    this.intervalSeconds = Math.min(
+      Math.ceil(header.intervalMs / 1000),
+      DAY_SECONDS,
+    );
   }
 
   getNominalTime(index: number): EpochSeconds {
     const ageMs = getSampleAgeMs(this.header, index);
     return this.headerTime - Math.round(ageMs / 1000);
+  }
+
+  /** How far a sample's nominal time can differ from its true `time`. */
+  getMaxDriftSeconds(time: EpochSeconds): number {
+    return (Math.max(0, this.headerTime - time) * this.maxDriftPpm) / 1e6;
   }
 
   /** There is no end marker. */
@@ -69,17 +79,13 @@ export class LogTransfer {
       remainingCount,
     )) {
       const time = this.getNominalTime(this.records.length);
-      const maxDriftSeconds =
-        ((this.headerTime - time) * this.maxDriftPpm) / 1e6;
+      const maxDriftSeconds = this.getMaxDriftSeconds(time);
       this.records.push({
         ...sample,
         time,
         isTimeEstimated:
           maxDriftSeconds + ROUNDING_ERROR_SECONDS > CLOCK_TOLERANCE_SECONDS,
-        intervalSeconds: Math.min(
-          Math.ceil(this.header.intervalMs / 1000),
-          DAY_SECONDS,
-        ),
+        intervalSeconds: this.intervalSeconds,
       });
     }
   }

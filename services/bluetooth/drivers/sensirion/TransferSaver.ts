@@ -9,6 +9,9 @@ import { MAX_BATCH_RECORD_COUNT } from "@/services/bluetooth/LoggerDriver";
 import type { FetchOptions } from "@/types/transport.types";
 import { throwIfAborted } from "@/utils/errors";
 
+/** A distinctive anchor can prove this much drift, even where the variant is expected to have less. */
+const PLAUSIBLE_DRIFT_RATIO = 0.002;
+
 type TimeCorrection = (record: LogRecord, index: number) => LogRecord;
 
 /** The anchor's stored time reveals the error of its nominal time, which shrinks to 0 at the newest sample. */
@@ -39,12 +42,13 @@ export class TransferSaver {
   ) {}
 
   /** Resolves to false, with nothing saved, after receiving the entire transfer without finding `anchor`. */
-  async saveAfterAnchor(
-    anchor: Bookmark,
-    maxDriftSeconds: number,
-  ): Promise<boolean> {
+  async saveAfterAnchor(anchor: Bookmark): Promise<boolean> {
     const { transfer } = this;
-    const toleranceSeconds = maxDriftSeconds + anchor.intervalSeconds / 2;
+    const maxDriftSeconds = transfer.getMaxDriftSeconds(anchor.time);
+    const elapsedSeconds = transfer.headerTime - anchor.time;
+    const toleranceSeconds =
+      Math.max(maxDriftSeconds, elapsedSeconds * PLAUSIBLE_DRIFT_RATIO) +
+      anchor.intervalSeconds / 2;
     const latestAnchorTime = anchor.time + toleranceSeconds;
     while (
       !transfer.isComplete() &&

@@ -50,11 +50,20 @@ export function isConsecutive(previous: Timing, next: Timing): boolean {
   );
 }
 
+/** A change restarts the recording timer, so the step can span both intervals. */
+function followsIntervalChange(previous: Timing, next: Timing): boolean {
+  return (
+    previous.intervalSeconds !== next.intervalSeconds &&
+    next.time - previous.time <= previous.intervalSeconds + next.intervalSeconds
+  );
+}
+
 function findLoss(
   anchor: Anchor | null,
   firstRecord: LogRecord,
 ): HistoryLoss | null {
   if (!anchor || isConsecutive(anchor, firstRecord)) return null;
+  if (followsIntervalChange(anchor, firstRecord)) return null;
   return { kind: "span", span: { from: anchor.time, to: firstRecord.time } };
 }
 
@@ -97,7 +106,7 @@ export class BatchWriter {
   /** Records handed over in this download. */
   writtenCount = 0;
   /** The log was erased or overrun, so the next batch does not follow the saved records. */
-  private isAnchorLost = false;
+  isAnchorLost = false;
 
   constructor(private readonly request: HistoryRequest) {
     this.bookmark =
