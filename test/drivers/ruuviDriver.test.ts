@@ -1,5 +1,6 @@
 import { parseHex } from "@/dev/simulator/byteEncoding";
 import { SimulatedRuuviTag } from "@/dev/simulator/ruuvi/SimulatedRuuviTag";
+import { decodeLogFrame } from "@/services/bluetooth/drivers/ruuvi/logCodec";
 import { createDriverFixture, listValues } from "@/test/drivers/driverFixtures";
 
 function createFixture(options = {}) {
@@ -97,6 +98,34 @@ test.each([
     expect(await downloadHistory()).toHaveLength(100);
   },
 );
+
+test("a sample whose RH frame the tag never sends is saved without RH", async () => {
+  class TagWithOmittedFrame extends SimulatedRuuviTag {
+    protected override *generateFrames(request) {
+      const { trueTime } = this.log.getRecord(3);
+      for (const frame of super.generateFrames(request)) {
+        const logFrame = decodeLogFrame(frame.bytes);
+        const sample = logFrame?.kind === "value" ? logFrame.sample : null;
+        if (sample?.time !== trueTime || !("rh" in sample)) yield frame;
+      }
+    }
+  }
+  const { logger, downloadHistory } = createDriverFixture(
+    (clock) => new TagWithOmittedFrame(clock),
+  );
+  logger.overrideValues({ rh: 45 });
+  logger.holdRecords(5);
+
+  const records = await downloadHistory();
+
+  expect(records.map(({ measurements }) => measurements[0].rh)).toEqual([
+    45,
+    45,
+    45,
+    null,
+    45,
+  ]);
+});
 
 test("a later download is one request with a short overlap", async () => {
   const { logger, downloadHistory, advanceIntervals } = createFixture();

@@ -37,6 +37,7 @@ const ENTIRE_LOG_SINCE = 0;
 /** One download. Samples arrive unordered, so they are held until the transfer ends. */
 export class HistoryReader {
   private readonly writer: BatchWriter;
+  private previousRecords: RuuviRecord[] = [];
 
   constructor(
     private readonly tag: RuuviTag,
@@ -65,16 +66,17 @@ export class HistoryReader {
 
   private readVerifiedRecords(since: EpochSeconds): Promise<RuuviRecord[]> {
     return retryOnError("malformedData", async () => {
-      const { tag, request } = this;
+      const { tag, request, previousRecords } = this;
       const range = { from: since, to: getEpochSeconds(tag.clock) };
       const samples =
         (await this.readAllMetrics(since)) ??
         (await this.readMetricsSeparately(since));
       const records = createRecords(samples, tag);
+      this.previousRecords = records;
       const hasAnchor = findAnchorIndex(records, this.writer.bookmark) !== null;
       await assertNoFrameLost(
         tag,
-        { range, records, hasAnchor },
+        { range, records, hasAnchor, previousRecords },
         request.signal,
       );
       return records;

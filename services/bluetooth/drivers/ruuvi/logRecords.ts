@@ -7,7 +7,7 @@ import type { LogRecord } from "@/services/bluetooth/drivers/shared/BatchWriter"
 import { estimateIntervalSeconds } from "@/services/bluetooth/drivers/shared/recordSpacing";
 
 // The tag converts its uptime with each request's `now`, so two reads disagree by a few seconds.
-const READ_SKEWS_SECONDS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5];
+export const READ_SKEWS_SECONDS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5];
 
 export interface RuuviRecord extends LogRecord {
   hasAllFrames: boolean;

@@ -1,5 +1,8 @@
 // The tag neither numbers its frames nor announces a count, so a loss has to be inferred.
-import type { RuuviRecord } from "@/services/bluetooth/drivers/ruuvi/logRecords";
+import {
+  READ_SKEWS_SECONDS,
+  type RuuviRecord,
+} from "@/services/bluetooth/drivers/ruuvi/logRecords";
 import {
   type RuuviTag,
   transferLog,
@@ -13,6 +16,8 @@ interface CompletedRead {
   range: TimeRange;
   records: RuuviRecord[];
   hasAnchor: boolean;
+  /** The records of the download's previous read, if any. */
+  previousRecords: RuuviRecord[];
 }
 
 export function hasGapBefore(records: RuuviRecord[], index: number): boolean {
@@ -28,6 +33,25 @@ function isUnbrokenSinceAnchor({
     return false;
   const newest = records[records.length - 1];
   return range.to - newest.time < newest.intervalSeconds;
+}
+
+/** A frame that the previous read also lacked is one that the tag does not send, so no retry can recover it. */
+function findRecordWithLostFrame({
+  records,
+  previousRecords,
+}: CompletedRead): RuuviRecord | undefined {
+  const previousKeys = new Set(
+    previousRecords
+      .filter(({ hasAllFrames }) => !hasAllFrames)
+      .map(({ time, key }) => `${time} ${key}`),
+  );
+  return records.find(
+    ({ hasAllFrames, time, key }) =>
+      !hasAllFrames &&
+      !READ_SKEWS_SECONDS.some((skew) =>
+        previousKeys.has(`${time + skew} ${key}`),
+      ),
+  );
 }
 
 /** Reads only the temperature, which takes a third of the time. */
@@ -54,7 +78,7 @@ export async function assertNoFrameLost(
   signal: AbortSignal,
 ): Promise<void> {
   const { range, records } = read;
-  const incompleteRecord = records.find(({ hasAllFrames }) => !hasAllFrames);
+  const incompleteRecord = findRecordWithLostFrame(read);
   if (incompleteRecord) {
     throw new LoggerError(
       "malformedData",
