@@ -14,6 +14,7 @@ import type { LinkPriority, LinkStatus } from "@/types/link.types";
 import type { Logger } from "@/types/logger.types";
 import type { LoggerAddress, LoggerLink } from "@/types/transport.types";
 import { CancelledError } from "@/utils/errors";
+import { LoggerError } from "@/utils/loggerError";
 
 type Dependencies = Pick<
   CoreDependencies,
@@ -79,6 +80,11 @@ export class LinkService {
       if (isDownload)
         this.setStatus(loggerId, { state: "downloading", failure: null });
       return await work(link);
+    } catch (error) {
+      // A stalled link can stay connected, and a retry on it would time out again.
+      if (error instanceof LoggerError && error.code === "timeout")
+        this.pool.restartConnection(loggerId);
+      throw error;
     } finally {
       if (isDownload && this.getStatus(loggerId)?.state === "downloading")
         this.setStatus(loggerId, { state: "connected", failure: null });

@@ -1,6 +1,7 @@
 import { deleteLogger, findLoggerBySerial } from "@/database/loggers";
 import { createAppWithLogger } from "@/test/links/linkFixtures";
 import { CancelledError } from "@/utils/errors";
+import { LoggerError } from "@/utils/loggerError";
 
 let app: Awaited<ReturnType<typeof createAppWithLogger>>;
 
@@ -31,6 +32,18 @@ describe("runWithLink", () => {
     await app.holdLink();
     await readSerial();
     expect(app.connectSpy).toHaveBeenCalledTimes(1);
+  });
+
+  test("replaces a held link that has timed out", async () => {
+    await app.holdLink();
+    const timeoutError = new LoggerError("timeout", "No frame received");
+    await expect(
+      app.links.runWithLink(app.loggerId, {}, () =>
+        Promise.reject(timeoutError),
+      ),
+    ).rejects.toBe(timeoutError);
+    await readSerial();
+    expect(app.connectSpy).toHaveBeenCalledTimes(2);
   });
 
   test("rejects when the logger is out of range", async () => {
