@@ -121,7 +121,10 @@ export function listLoggerWarnings(
   now: EpochSeconds,
 ): LoggerWarning[] {
   const { recordCapacity, intervalMinutes, batteryPct } = logger;
-  const pendingCount = estimatePendingCount(logger, now) ?? 0;
+  // Without a record count or a download, at least the records since the logger was added are pending.
+  const pendingCount =
+    estimatePendingCount(logger, now) ??
+    projectRecordCount(logger, { time: logger.addedAt, recordCount: 0 }, now);
   const pendingFraction = recordCapacity ? pendingCount / recordCapacity : 0;
   const warnings: LoggerWarning[] = [];
   if (pendingFraction >= 1) warnings.push("memoryFull");

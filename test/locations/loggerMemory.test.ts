@@ -126,6 +126,11 @@ test.each([
   [{ recordCount: 960 }, ["memoryFull"]],
   [{ recordCount: 960, lastDownloadAt: NOW }, []],
   [{ capabilitiesReadAt: NOW - 20 * DAY_SECONDS }, ["memoryFull"]],
+  [{ recordCount: null, addedAt: NOW }, []],
+  [
+    { recordCount: null, addedAt: NOW - 32 * DAY_SECONDS },
+    ["memoryNearlyFull"],
+  ],
   [{ intervalMinutes: null }, ["loggingOff"]],
   [{ batteryPct: 21 }, []],
   [{ batteryPct: 20 }, ["batteryLow"]],
