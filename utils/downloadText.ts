@@ -33,11 +33,9 @@ function formatLoss(
   { recordCount, span }: RecordLoss,
   now: EpochSeconds,
 ): string {
-  const subject =
-    recordCount === null
-      ? `Records from ${formatDateTime(span.from, now)} to ${formatDateTime(span.to, now)} were`
-      : formatCount(recordCount, "record was", "records were");
-  return `${subject} overwritten before this download.`;
+  if (recordCount === null)
+    return `Records from ${formatDateTime(span.from, now)} to ${formatDateTime(span.to, now)} were overwritten or erased before this download.`;
+  return `${formatCount(recordCount, "record was", "records were")} overwritten before this download.`;
 }
 
 /** "The logger's clock was 3 h slow." */
@@ -54,6 +52,10 @@ export function formatClockError({
 
 function formatClockCorrection(correction: ClockCorrection): string {
   return `${formatClockError(correction)} The time of ${formatCount(correction.recordCount, "reading")} was corrected.`;
+}
+
+export function formatEstimatedTimes(readingCount: number): string {
+  return `The time of ${formatCount(readingCount, "reading")} could not be checked against a clock and is estimated.`;
 }
 
 /** What the user should know about a download besides its count and span. */
@@ -75,9 +77,10 @@ export function listSummaryNotes(
     notes.push({ kind: "loss", text: formatLoss(loss, now) });
   for (const correction of clockCorrections)
     notes.push({ kind: "clock", text: formatClockCorrection(correction) });
-  if (estimatedTimeCount > 0) {
-    const text = `The logger's clock restarted, so the time of ${formatCount(estimatedTimeCount, "reading")} is estimated.`;
-    notes.push({ kind: "clock", text });
-  }
+  if (estimatedTimeCount > 0)
+    notes.push({
+      kind: "clock",
+      text: formatEstimatedTimes(estimatedTimeCount),
+    });
   return notes;
 }

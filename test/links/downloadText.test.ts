@@ -42,7 +42,7 @@ test.each<[string, Partial<DownloadSummary>]>([
     { losses: [{ span: SPAN, recordCount: 400 }] },
   ],
   [
-    "Records from 1 Mar, 10:00 to 3 Mar, 16:45 were overwritten before this download.",
+    "Records from 1 Mar, 10:00 to 3 Mar, 16:45 were overwritten or erased before this download.",
     { losses: [{ span: SPAN, recordCount: null }] },
   ],
   [
@@ -67,7 +67,7 @@ test.each<[string, Partial<DownloadSummary>]>([
     },
   ],
   [
-    "The logger's clock restarted, so the time of 12 readings is estimated.",
+    "The time of 12 readings could not be checked against a clock and is estimated.",
     { estimatedTimeCount: 12 },
   ],
 ])("a summary notes %j", (expectedText, changes) => {

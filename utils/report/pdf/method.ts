@@ -15,7 +15,7 @@ const METHOD_TEXTS = {
     "More than two intervals without a usable reading is a gap. Nothing is filled in, and a gap ends an excursion. Coverage is the share of the logger's time at the location, within the period, that is not in a gap.",
   "Suspect readings":
     "RH from −10 to 0 % or from 100 to 120 % is what a very dry or wet sensor reads. It is counted as 0 or 100 % and marked suspect. RH beyond that is an error code: the reading is in the count and the CSV, and in no graph or statistic.",
-  Clocks: `A logger's clock is compared with the phone's when they connect. Its times are corrected when the two differ by more than ${formatDuration(CLOCK_TOLERANCE_SECONDS)}. A logger without a clock is dated from the phone's.`,
+  Clocks: `A logger's clock is compared with the phone's when they connect. Its times are corrected when the two differ by more than ${formatDuration(CLOCK_TOLERANCE_SECONDS)}. A logger without a clock is dated from the phone's. A time is marked estimated when a clock restart or unmeasured drift could put it further off than that; a quartz clock drifts by at most about 2 min a month. The values are as recorded.`,
   Estimates:
     "Wood moisture content (MC) is the equilibrium value for each reading's temperature and RH (USDA Wood Handbook, equation 4-5). It ignores species and the time that wood takes to follow the air, is not a meter reading, and is not given for concrete. Dew point uses the Magnus formula.",
   Graphs:

@@ -6,7 +6,7 @@ import type {
   SectionFigures,
   SensorFigures,
 } from "@/types/report.types";
-import { formatClockError } from "@/utils/downloadText";
+import { formatClockError, formatEstimatedTimes } from "@/utils/downloadText";
 import {
   formatCoverage,
   formatTimeSpan,
@@ -139,9 +139,7 @@ function listDownloadNotes(sensor: SensorFigures, period: TimeRange): string[] {
     ),
   ];
   if (summary.timeEstimatedCount > 0)
-    notes.push(
-      `The time of ${formatCount(summary.timeEstimatedCount, "reading")} could not be checked against a clock and is estimated.`,
-    );
+    notes.push(formatEstimatedTimes(summary.timeEstimatedCount));
   return notes;
 }
 
