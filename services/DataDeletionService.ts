@@ -36,8 +36,9 @@ export class DataDeletionService {
       await files.remove(BACKUPS_DIRECTORY);
       await files.clearCache();
       await preferences.reset();
-      await notifier.dismissAll();
       await database.read(eraseDeletedRows);
+      // Last, because a live value that was queued before the deletion can still notify.
+      await notifier.dismissAll();
     });
   }
 }

@@ -1,3 +1,4 @@
+import { sleep } from "@/services/timers";
 import { createTestServices, type TestApp } from "@/test/support/testServices";
 
 const LOCATION_NAME = "Harbour Street kitchen";
@@ -63,6 +64,16 @@ test("leaves no name or serial in the database's bytes", async () => {
   expect(remainingTexts).toEqual([]);
 });
 
+test("leaves no frame in the write-ahead log", async () => {
+  const { app } = await createUsedApp();
+  await deleteAllData(app);
+  const [[, frameCount]] = await app.ports.sqlConnection.execute(
+    "PRAGMA wal_checkpoint",
+    [],
+  );
+  expect(frameCount).toBe(0);
+});
+
 test("removes reports, backups and the cache", async () => {
   const app = await createTestServices();
   const { files } = app.ports;
@@ -87,6 +98,20 @@ test("dismisses notifications", async () => {
   expect(app.ports.notifier.notifications).toHaveLength(1);
   await deleteAllData(app);
   expect(app.ports.notifier.notifications).toEqual([]);
+});
+
+test("dismisses the notification of a breach that was still being saved", async () => {
+  const { app } = await createUsedApp();
+  const { sqlConnection, notifier } = app.ports;
+  const { execute } = sqlConnection;
+  sqlConnection.execute = (sql, params) =>
+    sleep(app.clock, 1, new AbortController().signal).then(() =>
+      execute(sql, params),
+    );
+  app.simulated.ambientV2.overrideValues({ rh: 50 });
+  app.simulated.ambientV2.overrideValues({ rh: 70 });
+  await deleteAllData(app);
+  expect(notifier.notifications).toEqual([]);
 });
 
 test("a logger that was connected writes nothing afterwards", async () => {
