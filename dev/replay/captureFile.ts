@@ -7,7 +7,7 @@ import { parseHex } from "@/dev/simulator/byteEncoding";
 
 const hexSchema = z
   .string()
-  .regex(/^\s*([0-9a-f]{2}[\s:]*)*$/i, "Expected pairs of hex digits")
+  .regex(/^\s*((0x)?[0-9a-f]{2}[\s:-]*)*$/i, "Expected pairs of hex digits")
   .transform(parseHex);
 
 const bytesSchema = z.object({

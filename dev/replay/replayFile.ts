@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import {
   decodeAdvertisementCapture,
   decodeHistoryCapture,
@@ -9,6 +11,9 @@ import {
 } from "@/dev/replay/captureFile";
 import type { Measurement } from "@/types/reading.types";
 import { LoggerError } from "@/utils/loggerError";
+
+// The id is only echoed, so it may be any value or absent.
+const entrySchema = captureSchema.extend({ id: z.unknown().default(null) });
 
 function decodeMeasurements(
   kind: "advert" | "history",
@@ -29,7 +34,7 @@ export function replayFile(
   path: string,
   output: Pick<Console, "log" | "warn">,
 ): void {
-  for (const { id, kind, bytes } of readJsonFile(path, captureSchema.array())) {
+  for (const { id, kind, bytes } of readJsonFile(path, entrySchema.array())) {
     if (kind !== "advert" && kind !== "history") continue;
     let readings: Measurement[] = [];
     try {

@@ -107,6 +107,27 @@ test("an unknown format has no readings and a warning", () => {
   });
 });
 
+test.each([
+  [7, 7],
+  [undefined, null],
+])("an entry with the id %p is printed with the id %p", (id, expectedId) => {
+  const entry = { id, kind: "history", bytes: { frames: ["350000"] } };
+
+  expect(replayText(JSON.stringify([entry])).lines).toEqual([
+    { id: expectedId, readings: [] },
+  ]);
+});
+
+test.each([
+  "D5060004AB120000FFFF",
+  "d5 06 00 04 ab 12 00 00 ff ff",
+  "0xD5-06-00-04-AB-12-00-00-FF-FF",
+])("hex written as %s is decoded", (manufacturerData) => {
+  expect(replayEntry("advert", { manufacturerData }).lines).toEqual([
+    { id: "entry", readings: [{ tempC: -45, rh: 100 }] },
+  ]);
+});
+
 test("invalid hex is refused with its path", () => {
   expect(() => replayEntry("history", { frames: ["350000", "35x"] })).toThrow(
     "[0].bytes.frames[1]",
