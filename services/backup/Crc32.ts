@@ -1,23 +1,18 @@
-import { ZipPassThrough } from "fflate";
+import { buf as updateCrc32 } from "crc-32";
 
 import { assertUndamaged } from "@/utils/backup/backupFileError";
 
-/** A streaming CRC-32. fflate verifies no checksum, and exposes its CRC-32 only through a ZIP entry. */
+/** A running CRC-32 of a stream. fflate verifies no checksum itself. */
 export class Crc32 {
-  private readonly entry = new ZipPassThrough("");
-
-  constructor() {
-    this.entry.ondata = (): void => {};
-  }
+  private value = 0;
 
   addBytes(bytes: Uint8Array): void {
-    this.entry.push(bytes);
+    this.value = updateCrc32(bytes, this.value);
   }
 
-  /** Returns eight hexadecimal digits. Ends the stream. */
+  /** Returns eight hexadecimal digits. */
   getDigest(): string {
-    this.entry.push(new Uint8Array(), true);
-    return (this.entry.crc >>> 0).toString(16).padStart(8, "0");
+    return (this.value >>> 0).toString(16).padStart(8, "0");
   }
 
   assertDigest(expectedDigest: string): void {
