@@ -2,12 +2,14 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { useNow } from "@/hooks/useNow";
 import type { Sensor } from "@/types/location.types";
 import { applyLiveValue } from "@/utils/locationStatus";
 
 /** Each sensor with the newer of its live and stored value. Re-renders the caller on their live values. */
 export function useLiveSensors(storedSensors: Sensor[]): Sensor[] {
   const { live } = useServices();
+  const now = useNow();
   const liveValues = useStore(
     live.store,
     useShallow((values) =>
@@ -15,6 +17,6 @@ export function useLiveSensors(storedSensors: Sensor[]): Sensor[] {
     ),
   );
   return storedSensors.map((sensor, index) =>
-    applyLiveValue(sensor, liveValues[index]),
+    applyLiveValue(sensor, liveValues[index], now),
   );
 }

@@ -1,5 +1,6 @@
 // Judges a location by its sensors' newest readings.
 import { CHANNELS, METRICS } from "@/constants/channels";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
 import { DAY_SECONDS, HOUR_SECONDS, MIN_TIME } from "@/constants/time";
 import type { Bound } from "@/types/alert.types";
 import type { EpochSeconds, RangePreset } from "@/types/common.types";
@@ -24,19 +25,27 @@ function getReadingTime({ reading }: Sensor): EpochSeconds {
   return reading?.recordedAt ?? MIN_TIME;
 }
 
+/** Such a reading was stored while the phone's clock was ahead, so its age is unknown. */
+function hasFutureReading(sensor: Sensor, now: EpochSeconds): boolean {
+  return getReadingTime(sensor) > now + CLOCK_TOLERANCE_SECONDS;
+}
+
 /** Replaces the stored reading with liveValue if that is at least as new and was taken at this location. */
 export function applyLiveValue(
   sensor: Sensor,
   liveValue: TimedMeasurement | undefined,
+  now: EpochSeconds,
 ): Sensor {
   const isNewest =
     liveValue !== undefined &&
     isInRange(liveValue.recordedAt, sensor.segment.span) &&
-    liveValue.recordedAt >= getReadingTime(sensor);
+    (liveValue.recordedAt >= getReadingTime(sensor) ||
+      hasFutureReading(sensor, now));
   return isNewest ? { ...sensor, reading: liveValue } : sensor;
 }
 
 export function hasRecentReading(sensor: Sensor, now: EpochSeconds): boolean {
+  if (hasFutureReading(sensor, now)) return false;
   return now - getReadingTime(sensor) <= MAX_RECENT_AGE_SECONDS;
 }
 

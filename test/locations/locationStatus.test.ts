@@ -36,6 +36,7 @@ function createSensor(
 
 const recentSensor = createSensor({});
 const staleSensor = createSensor({ recordedAt: WEEK_AGO });
+const futureSensor = createSensor({ recordedAt: NOW + DAY_SECONDS });
 const breachedSensor = createSensor({ rh: 62, recordedAt: NOW - 600 });
 
 test.each([
@@ -56,6 +57,7 @@ test.each([
     [staleSensor, breachedSensor],
     "outOfRange",
   ],
+  ["a reading dated in the future", [futureSensor], "notRecent"],
   ["no thresholds", [createSensor({}, { limits: {} })], "noThresholds"],
   ["no value for a threshold", [createSensor({ rh: null })], "incomplete"],
   ["no reading", [createSensor(null)], "noReadings"],
@@ -67,16 +69,22 @@ describe("a live value", () => {
   const liveValue = createReading({ recordedAt: NOW - 420, rh: 50 });
 
   test("replaces an older stored reading", () => {
-    expect(applyLiveValue(staleSensor, liveValue).reading).toBe(liveValue);
+    expect(applyLiveValue(staleSensor, liveValue, NOW).reading).toBe(liveValue);
   });
 
   test("does not replace a newer stored reading", () => {
-    expect(applyLiveValue(recentSensor, liveValue)).toBe(recentSensor);
+    expect(applyLiveValue(recentSensor, liveValue, NOW)).toBe(recentSensor);
+  });
+
+  test("replaces a reading stored while the phone's clock was ahead", () => {
+    expect(applyLiveValue(futureSensor, liveValue, NOW).reading).toBe(
+      liveValue,
+    );
   });
 
   test("from before the placement began is ignored", () => {
     const sensor = createSensor(null, { span: { from: NOW, to: MAX_TIME } });
-    expect(applyLiveValue(sensor, liveValue).reading).toBeNull();
+    expect(applyLiveValue(sensor, liveValue, NOW).reading).toBeNull();
   });
 });
 
