@@ -1,11 +1,9 @@
 // Converts a logger's timestamp to phone time, using the clock readings taken around the record.
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
+import { CLOCK_TOLERANCE_SECONDS, MAX_DRIFT_RATIO } from "@/constants/clock";
 import type { EpochSeconds } from "@/types/common.types";
 import type { ClockCorrection } from "@/types/download.types";
 import type { ClockAnchors, ClockReading } from "@/types/transport.types";
 
-/** An offset that grew faster than this is a jump, not drift. */
-const MAX_DRIFT_RATIO = 0.002;
 /** Each clock reading truncates two times to whole seconds. */
 const READING_ERROR_SECONDS = 2;
 

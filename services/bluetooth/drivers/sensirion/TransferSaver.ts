@@ -1,3 +1,4 @@
+import { MAX_DRIFT_RATIO } from "@/constants/clock";
 import type { LogTransfer } from "@/services/bluetooth/drivers/sensirion/LogTransfer";
 import type {
   BatchWriter,
@@ -8,9 +9,6 @@ import { findAnchorIndex } from "@/services/bluetooth/drivers/shared/overlap";
 import { MAX_BATCH_RECORD_COUNT } from "@/services/bluetooth/LoggerDriver";
 import type { FetchOptions } from "@/types/transport.types";
 import { throwIfAborted } from "@/utils/errors";
-
-/** A distinctive anchor can prove this much drift, even where the variant is expected to have less. */
-const PLAUSIBLE_DRIFT_RATIO = 0.002;
 
 type TimeCorrection = (record: LogRecord, index: number) => LogRecord;
 
@@ -46,8 +44,9 @@ export class TransferSaver {
     const { transfer } = this;
     const maxDriftSeconds = transfer.getMaxDriftSeconds(anchor.time);
     const elapsedSeconds = transfer.headerTime - anchor.time;
+    // A distinctive anchor can prove more drift than the variant is expected to have.
     const toleranceSeconds =
-      Math.max(maxDriftSeconds, elapsedSeconds * PLAUSIBLE_DRIFT_RATIO) +
+      Math.max(maxDriftSeconds, elapsedSeconds * MAX_DRIFT_RATIO) +
       anchor.intervalSeconds / 2;
     const latestAnchorTime = anchor.time + toleranceSeconds;
     while (
