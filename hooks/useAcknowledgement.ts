@@ -1,11 +1,14 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/constants/time";
 import { useServices } from "@/contexts/ServicesContext";
 import { acknowledgeAlert, acknowledgeAllAlerts } from "@/database/alertEvents";
 import { type Command, useCommand } from "@/hooks/useCommand";
-import { getEpochSeconds } from "@/services/timers";
+import { getEpochSeconds, sleep } from "@/services/timers";
 
 export function useAcknowledgeAlert(alertId: number): Command<void> {
   const { database, clock, device } = useServices();
   return useCommand(async () => {
+    // Keeps the card in place, so that a second tap does not acknowledge the alert that replaces it.
+    await sleep(clock, DOUBLE_TAP_TIMEOUT_MS, new AbortController().signal);
     await database.write((db) =>
       acknowledgeAlert(db, alertId, getEpochSeconds(clock)),
     );

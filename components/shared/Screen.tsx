@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DoubleTapGuard } from "@/components/shared/DoubleTapGuard";
 import {
   HeaderBand,
   type HeaderBandProps,
@@ -28,6 +29,7 @@ export function Screen({
       >
         {children}
       </View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

@@ -39,7 +39,9 @@ test("a swipe acknowledges only the swiped alert", async ({ page, app }) => {
   await expect(cards).toHaveCount(2);
   const cardBox = (await cards.filter({ hasText: "61.0 %" }).boundingBox())!;
 
-  await page.mouse.move(cardBox.x + 300, cardBox.y + 30);
+  await cards
+    .filter({ hasText: "61.0 %" })
+    .hover({ position: { x: 300, y: 30 } });
   await page.mouse.down();
   await page.mouse.move(cardBox.x + 60, cardBox.y + 30, { steps: 10 });
   await page.mouse.up();
@@ -57,6 +59,16 @@ test("the Acknowledge button moves an alert to Acknowledged", async ({
   await expect(app.getText("No new alerts")).toBeVisible();
   await app.selectFilter("Acknowledged");
   await expect(app.getByTestId("alert-card")).toHaveCount(1);
+});
+
+test("a double tap on Acknowledge leaves the next alert new", async ({
+  page,
+  app,
+}) => {
+  await seedAlerts(page, 2);
+  await app.doubleTapButton(/^Acknowledge Ambient/);
+  await app.selectFilter("Acknowledged");
+  await expect(app.getByTestId("alert-card")).toHaveText([/61\.0 %/]);
 });
 
 test("Acknowledge all includes alerts that are not loaded yet", async ({

@@ -13,6 +13,8 @@ test.beforeEach(async ({ page, app }) => {
   await openLocationWithHistory(page, app);
   await app.pressButton("Graph");
   await getReadoutTime(page).waitFor();
+  // Unlike raw touch events, hover waits until the screen accepts input.
+  await app.getButton("Back").hover();
 });
 
 function getRhChart(page: Page) {

@@ -102,7 +102,7 @@ test("Cancel returns to the form with its text", async ({ app, page }) => {
 });
 
 test("a double tap builds one report", async ({ app }) => {
-  await app.getButton("Build report").dblclick({ delay: 30 });
+  await app.doubleTapButton("Build report");
   await app.expectScreen("Report");
   await app.goHome();
   await app.pressButton("Reports");

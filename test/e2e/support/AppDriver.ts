@@ -1,5 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
+const DOUBLE_TAP_INTERVAL_MS = 150;
+
 type Name = string | RegExp;
 
 /** Operates the app as a user does. Screens lower in the stack stay in the DOM, so locators match only visible elements. */
@@ -25,6 +27,22 @@ export class AppDriver {
 
   pressButton(name: Name) {
     return this.getButton(name).click();
+  }
+
+  /** Pauses the page's clock, so that the interval between the taps does not depend on the machine's speed. */
+  async doubleTapButton(name: Name) {
+    const { clock, mouse } = this.page;
+    await this.getButton(name).first().hover();
+    const pageTimeMs = await this.page.evaluate(() => Date.now());
+    await clock.setFixedTime(pageTimeMs);
+    await clock.pauseAt(pageTimeMs);
+    for (const clickCount of [1, 2]) {
+      await mouse.down({ clickCount });
+      await mouse.up({ clickCount });
+      await clock.runFor(DOUBLE_TAP_INTERVAL_MS);
+    }
+    await clock.setSystemTime(pageTimeMs);
+    await clock.resume();
   }
 
   pressSheetButton(name: Name) {
