@@ -13,12 +13,8 @@ import type { ScreenProps } from "@/types/routes.types";
 import { getLoggerName } from "@/utils/loggerName";
 import { joinMetadata } from "@/utils/valueFormat";
 
-function formatSubtitle({ model, serial, firmware }: Logger): string {
-  return joinMetadata(
-    LOGGER_MODELS[model].label,
-    serial,
-    firmware && `firmware ${firmware}`,
-  );
+function formatSubtitle({ model, serial }: Logger): string {
+  return joinMetadata(LOGGER_MODELS[model].label, serial);
 }
 
 export function LoggerDetailScreen({

@@ -66,6 +66,9 @@ export const TYPE_SCALE = {
   live: { fontSize: 44, lineHeight: 52 },
 } as const;
 
+/** The largest system font scale that compact layouts hold. Above it they stack, or their text stops growing. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 // Android selects a bundled font's weight by family name, not by fontWeight.
 export const FONT_FAMILIES = {
   regular: "Inter_400Regular",

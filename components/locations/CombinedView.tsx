@@ -1,14 +1,13 @@
 import Plus from "lucide-react-native/icons/plus";
 import { Fragment, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { PanelLogger } from "@/components/locations/PanelLogger";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { TextButton } from "@/components/shared/TextButton";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { Sensor } from "@/types/location.types";
-
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 interface CombinedViewProps {
   sensors: Sensor[];
@@ -60,8 +59,7 @@ export function CombinedView({
   sensors,
   onAddLogger,
 }: CombinedViewProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const isSideBySide = fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isSideBySide = !useIsLargeText();
   const columnClass = isSideBySide ? "flex-1" : "";
   return (
     <View className={isSideBySide ? "flex-row gap-2.5" : "gap-3"}>

@@ -5,6 +5,7 @@ import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { ColorDot } from "@/components/shared/ColorDot";
 import { CHANNEL_LABELS } from "@/constants/channels";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useLiveSensors } from "@/hooks/useLiveSensors";
 import { useNow } from "@/hooks/useNow";
 import { usePreference } from "@/hooks/usePreference";
@@ -15,8 +16,18 @@ import { hasWoodMoisture } from "@/utils/subfloor";
 import { formatValue, joinMetadata } from "@/utils/valueFormat";
 import { getQuantityValue } from "@/utils/woodMoisture";
 
-const ROW_CLASS = "flex-row items-center gap-1";
+const ROW_CLASS = "flex-row flex-wrap items-center gap-x-1";
 const VALUE_COLUMN_CLASS = "flex-1 text-right";
+
+/** The first column of a row; at large text sizes, a line above the values. */
+function RowHeader({ children }: { children: ReactNode }): ReactNode {
+  const widthClass = useIsLargeText() ? "w-full" : "flex-1";
+  return (
+    <View className={`flex-row items-center gap-1.5 ${widthClass}`}>
+      {children}
+    </View>
+  );
+}
 
 interface EstimateRowProps {
   storedSensor: Sensor;
@@ -41,12 +52,12 @@ function EstimateRow({
 
   return (
     <View accessible testID={`estimates-${channel}`} className={ROW_CLASS}>
-      <View className="flex-1 flex-row items-center gap-1.5">
+      <RowHeader>
         <ColorDot color={channel} />
         <AppText variant="caption" numberOfLines={2} className="flex-1">
           {joinMetadata(CHANNEL_LABELS[channel], showsName && loggerName)}
         </AppText>
-      </View>
+      </RowHeader>
       <AppText
         weight="semibold"
         color={color}
@@ -84,14 +95,11 @@ export function EstimatesCard({
   return (
     <Card className="gap-1.5 p-3">
       <View className={ROW_CLASS}>
-        <AppText
-          role="heading"
-          variant="label"
-          color="muted"
-          className="flex-1"
-        >
-          Estimates
-        </AppText>
+        <RowHeader>
+          <AppText role="heading" variant="label" color="muted">
+            Estimates
+          </AppText>
+        </RowHeader>
         <AppText variant="caption" color="muted" className={VALUE_COLUMN_CLASS}>
           Wood MC
         </AppText>

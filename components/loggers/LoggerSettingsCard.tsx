@@ -8,6 +8,7 @@ import { SelectField } from "@/components/shared/SelectField";
 import { TextField } from "@/components/shared/TextField";
 import { CHANNEL_LABELS, CHANNELS } from "@/constants/channels";
 import type { LoggerDetail } from "@/database/loggerDetail";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { LoggerForm } from "@/hooks/useLoggerForm";
 
 const UNASSIGNED_OPTION = { value: null, label: "Unassigned" };
@@ -25,6 +26,7 @@ export function LoggerSettingsCard({
   detail: { logger, locations },
   form: { fields, locationName, nicknameError, editFields },
 }: LoggerSettingsCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const locationOptions = locations.map(({ id, name }) => ({
     value: id,
     label: name,
@@ -39,7 +41,7 @@ export function LoggerSettingsCard({
         returnKeyType="done"
         onChangeText={(nickname) => editFields({ nickname })}
       />
-      <View className="flex-row flex-wrap gap-3">
+      <View className={`gap-3 ${isLargeText ? "" : "flex-row flex-wrap"}`}>
         <View className="min-w-32 max-w-full grow">
           <SelectField
             label="Location"
@@ -50,7 +52,7 @@ export function LoggerSettingsCard({
             onSelect={(locationId) => editFields({ locationId })}
           />
         </View>
-        <View className="grow basis-32">
+        <View className="min-w-32 grow">
           <IntervalField
             logger={logger}
             intervalMinutes={fields.intervalMinutes}

@@ -24,7 +24,7 @@ function formatPercent(percent: number | null): string {
 /** The logger's warnings, above its battery, memory and connection state. */
 export function LoggerStatusCard({ logger }: { logger: Logger }): ReactNode {
   const now = useNow();
-  const { batteryPct, intervalMinutes, capabilitiesReadAt } = logger;
+  const { batteryPct, firmware, intervalMinutes, capabilitiesReadAt } = logger;
   const memoryText = describeMemory(logger, now, intervalMinutes);
   return (
     <>
@@ -55,6 +55,11 @@ export function LoggerStatusCard({ logger }: { logger: Logger }): ReactNode {
             <AppText variant="caption" color="muted">
               Checked {formatAge(capabilitiesReadAt, now)}
             </AppText>
+            {!!firmware && (
+              <AppText variant="caption" color="muted">
+                Firmware {firmware}
+              </AppText>
+            )}
           </View>
           <ConnectionPill loggerId={logger.id} />
         </View>

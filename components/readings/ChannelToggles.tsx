@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { ToggleChip } from "@/components/shared/ToggleChip";
 import { CHANNEL_LABELS, CHANNELS } from "@/constants/channels";
@@ -34,22 +34,16 @@ export function ChannelToggles({
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 grow-0"
-    >
-      <View className="flex-row gap-x-2 px-4">
-        {channels.map((channel) => (
-          <ToggleChip
-            key={channel}
-            label={CHANNEL_LABELS[channel]}
-            color={channel}
-            isSelected={!hiddenChannels.includes(channel)}
-            onPress={() => toggleChannel(channel)}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <View className="flex-row flex-wrap gap-x-2">
+      {channels.map((channel) => (
+        <ToggleChip
+          key={channel}
+          label={CHANNEL_LABELS[channel]}
+          color={channel}
+          isSelected={!hiddenChannels.includes(channel)}
+          onPress={() => toggleChannel(channel)}
+        />
+      ))}
+    </View>
   );
 }

@@ -50,6 +50,8 @@ export function ScanResultCard({
       }
       onPress={onPress}
     >
+      {isConnecting && <BusyText message="Connecting…" />}
+      <ErrorText message={errorMessage} />
       {measurements.length > 0 && (
         <AdvertisedValues measurements={measurements} />
       )}
@@ -62,8 +64,6 @@ export function ScanResultCard({
         </View>
       )}
       {notice !== null && <Banner tone="caution" message={notice} />}
-      {isConnecting && <BusyText message="Connecting…" />}
-      <ErrorText message={errorMessage} />
     </RowCard>
   );
 }

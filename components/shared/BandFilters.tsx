@@ -12,6 +12,7 @@ import Animated, {
 
 import { AppText } from "@/components/shared/AppText";
 import { STANDARD_TIMING } from "@/components/shared/motion";
+import { MAX_COMPACT_FONT_SCALE } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
@@ -83,6 +84,7 @@ export function BandFilters<Value extends string>({
             >
               <AppText
                 weight="semibold"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 color={value === selectedValue ? "onBand" : "onBandMuted"}
               >
                 {label}

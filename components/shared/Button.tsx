@@ -5,6 +5,7 @@ import { ActivityIndicator, Pressable } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Icon } from "@/components/shared/Icon";
 import type { ColorName } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
 type ButtonVariant = "primary" | "secondary" | "destructive";
@@ -37,6 +38,7 @@ export function Button({
   onPress,
 }: ButtonProps): ReactNode {
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const { className, color } = APPEARANCES[isDisabled ? "disabled" : variant];
   return (
     <Pressable
@@ -49,7 +51,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon icon={icon} color={color} size={18} />
+        icon && !isLargeText && <Icon icon={icon} color={color} size={18} />
       )}
       <AppText weight="semibold" color={color} className="shrink text-center">
         {label}

@@ -38,7 +38,7 @@ export function EmptyState({
           {helpText}
         </AppText>
       )}
-      <View className="mt-3 gap-2">{children}</View>
+      <View className="mt-3 min-w-32 max-w-full gap-2">{children}</View>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/shared/AppText";
 import { HeaderButton } from "@/components/shared/HeaderButton";
+import { MAX_COMPACT_FONT_SCALE } from "@/constants/theme";
 
 export interface HeaderBandProps {
   title: string;
@@ -57,20 +58,30 @@ export function HeaderBand({
           )}
           <View className="flex-1">
             {!!overline && (
-              <AppText variant="label" color="onBandMuted">
+              <AppText
+                variant="label"
+                color="onBandMuted"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {overline}
               </AppText>
             )}
             <AppText
               role="heading"
               variant="title"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               color="onBand"
               numberOfLines={2}
             >
               {title}
             </AppText>
             {!!subtitle && (
-              <AppText variant="caption" color="onBandMuted" numberOfLines={2}>
+              <AppText
+                variant="caption"
+                color="onBandMuted"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             )}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { type Tone, TONE_STYLES } from "@/components/shared/tones";
 import type { ColorName } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
 interface IconProps {
@@ -22,6 +23,7 @@ export function Icon({ icon: Glyph, color, size = 20 }: IconProps): ReactNode {
   );
 }
 
+/** Decorative, so it leaves its width to the label at large text sizes. */
 export function IconCircle({
   icon,
   tone,
@@ -29,6 +31,8 @@ export function IconCircle({
   icon: LucideIcon;
   tone: Tone;
 }): ReactNode {
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
   const { color, washClass } = TONE_STYLES[tone];
   return (
     <View

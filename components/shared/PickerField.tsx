@@ -32,7 +32,10 @@ export function PickerField({
         onPress={() => onPress()}
         className={`${getFieldBoxClass(!!frameProps.errorMessage)} gap-2 px-3 py-2 active:opacity-70`}
       >
-        <AppText color={isDisabled ? "muted" : "ink"} className="flex-1">
+        <AppText
+          color={isDisabled ? "muted" : "ink"}
+          className="min-w-0 flex-1"
+        >
           {valueText}
         </AppText>
         {!isDisabled && <Icon icon={ChevronDown} color="muted" size={18} />}

@@ -1,12 +1,15 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { Icon, IconCircle } from "@/components/shared/Icon";
 import type { Tone } from "@/components/shared/tones";
+
+// `trailing` wraps below the text when it would leave the title less than this at the default text size.
+const MIN_TITLE_WIDTH = 104;
 
 interface RowCardProps {
   icon: LucideIcon;
@@ -31,20 +34,28 @@ export function RowCard({
   testID,
   children,
 }: RowCardProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card onPress={onPress} testID={testID}>
       <View className="flex-row items-center gap-2.5">
         <IconCircle icon={icon} tone={tone} />
-        <View className="flex-1">
-          <AppText weight="semibold">{title}</AppText>
-          {!!metadata && (
-            <AppText variant="caption" color="muted">
-              {metadata}
-            </AppText>
-          )}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+          <View
+            className="shrink grow"
+            style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}
+          >
+            <AppText weight="semibold">{title}</AppText>
+            {!!metadata && (
+              <AppText variant="caption" color="muted">
+                {metadata}
+              </AppText>
+            )}
+          </View>
+          {trailing}
         </View>
-        {trailing ??
-          (onPress && <Icon icon={ChevronRight} color="muted" size={18} />)}
+        {onPress && !trailing && (
+          <Icon icon={ChevronRight} color="muted" size={18} />
+        )}
       </View>
       {children}
     </Card>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { ColorDot } from "@/components/shared/ColorDot";
 import { type Tone, TONE_STYLES } from "@/components/shared/tones";
+import { MAX_COMPACT_FONT_SCALE } from "@/constants/theme";
 
 interface StatusPillProps {
   label: string;
@@ -26,7 +27,7 @@ export function StatusPill({
         variant="caption"
         weight="semibold"
         color={color}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}
       </AppText>

@@ -37,7 +37,7 @@ export function ToggleChip({
       onPress={handlePress}
       className="min-h-11 max-w-full justify-center active:opacity-70"
     >
-      <View className="min-h-9 flex-row items-center gap-1.5 rounded-full border border-outline bg-surface px-3 py-1">
+      <View className="min-h-9 flex-row items-center gap-1 rounded-full border border-outline bg-surface py-1 pl-2 pr-2.5">
         <Icon
           icon={isSelected ? CircleCheck : Circle}
           color={isSelected ? color : "outline"}
