@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -29,25 +30,47 @@ function ColumnLabel({ text }: { text: string }): ReactNode {
   );
 }
 
-export function ReadingList({ view }: { view: ReadingListView }): ReactNode {
+function ColumnHeader(): ReactNode {
+  return (
+    <View className="border-y border-divider bg-inset py-2 pl-4 pr-3">
+      <ReadingColumns
+        time={<ColumnLabel text="Time" />}
+        temperature={<ColumnLabel text="Temp" />}
+        rh={<ColumnLabel text="RH" />}
+      />
+    </View>
+  );
+}
+
+interface ReadingListProps {
+  view: ReadingListView;
+  /** Scrolls with the rows, and makes the column labels scroll too. */
+  header?: ReactNode;
+}
+
+export function ReadingList({ view, header }: ReadingListProps): ReactNode {
   const { readings, loadNextPage, resetPages } = usePagedReadings(view);
+  // The rows of a hidden screen can measure 0 high, so every page would reach the end and load the next.
+  const isFocused = useIsFocused();
   return (
     <>
-      <View className="border-y border-divider bg-inset py-2 pl-4 pr-3">
-        <ReadingColumns
-          time={<ColumnLabel text="Time" />}
-          temperature={<ColumnLabel text="Temp" />}
-          rh={<ColumnLabel text="RH" />}
-        />
-      </View>
+      {!header && <ColumnHeader />}
       <FlashList
         tabIndex={0}
         data={readings}
         renderItem={renderRow}
+        ListHeaderComponent={
+          header ? (
+            <>
+              {header}
+              <ColumnHeader />
+            </>
+          ) : null
+        }
         keyExtractor={getRowKey}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={resetPages}
-        onEndReached={loadNextPage.run}
+        onEndReached={isFocused ? loadNextPage.run : null}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
       />
       {!!loadNextPage.errorMessage && (
@@ -55,7 +78,7 @@ export function ReadingList({ view }: { view: ReadingListView }): ReactNode {
           <Banner
             tone="danger"
             message={loadNextPage.errorMessage}
-            action={{ label: "Try again", onPress: loadNextPage.run }}
+            action={{ label: "Retry", onPress: loadNextPage.run }}
           />
         </View>
       )}
