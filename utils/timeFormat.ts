@@ -22,10 +22,14 @@ export function formatDateTime(time: EpochSeconds, now?: EpochSeconds): string {
   return `${formatDate(time, now)}, ${formatTime(time, "HH:mm")}`;
 }
 
-/** "1 Mar – 7 Mar": the first and last day that the range includes. */
+/** "1 Mar – 7 Mar": the first and last day that the range includes. A range across years names both. */
 export function formatDateRange(range: TimeRange, now?: EpochSeconds): string {
-  const firstDay = formatDate(range.from, now);
-  const lastDay = formatDate(range.to - 1, now);
+  const lastTime = range.to - 1;
+  const yearReference = isSameYear(range.from * 1000, lastTime * 1000)
+    ? now
+    : undefined;
+  const firstDay = formatDate(range.from, yearReference);
+  const lastDay = formatDate(lastTime, yearReference);
   return firstDay === lastDay ? firstDay : `${firstDay} – ${lastDay}`;
 }
 

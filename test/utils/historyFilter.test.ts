@@ -26,3 +26,13 @@ test("a zoomed span is labelled with its times", () => {
     "7 Mar, 10:30 – 14 Mar, 11:30",
   );
 });
+
+test("a range that ends in the current year and starts before it names both years", () => {
+  const range = {
+    ...PARTIAL_DAYS,
+    from: parseTime("2025-07-17T12:00:00-04:00"),
+  };
+  expect(formatSelectedRange("all", range, NOW)).toBe(
+    "17 Jul 2025 – 14 Mar 2026",
+  );
+});
