@@ -13,3 +13,8 @@ export const QUANTITIES_IN_DISPLAY_ORDER = [
   "woodMoisture",
   "dewPointC",
 ] as const satisfies Quantity[];
+
+export const TEMP_UNIT_OPTIONS = [
+  { value: "C", label: "Celsius (°C)" },
+  { value: "F", label: "Fahrenheit (°F)" },
+] as const;

@@ -42,7 +42,7 @@ function NoAlertsState({ acknowledged }: AlertFilter): ReactNode {
         <EmptyState
           icon={Bell}
           title="No new alerts"
-          helpText="Set thresholds on a logger to be told when a reading leaves its safe band."
+          helpText="One appears here when a reading passes a threshold that you set on its logger."
         />
       )}
     </ScrollBody>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { LucideIcon } from "lucide-react-native";
 import Bell from "lucide-react-native/icons/bell";
 import Clock from "lucide-react-native/icons/clock";
@@ -37,8 +38,13 @@ export function DownloadResultDetails({
   result,
   onRetry,
 }: DownloadResultDetailsProps): ReactNode {
+  const navigation = useNavigation();
   const now = useNow();
   const { status, summary } = result;
+  const viewAlertsAction = {
+    label: "View",
+    onPress: () => navigation.navigate("Alerts", {}),
+  };
   return (
     <>
       <View accessible aria-live="polite" className="gap-0.5">
@@ -62,7 +68,12 @@ export function DownloadResultDetails({
         )}
       </View>
       {listSummaryNotes(summary, now).map(({ kind, text }, index) => (
-        <Banner key={index} {...NOTE_APPEARANCES[kind]} message={text} />
+        <Banner
+          key={index}
+          {...NOTE_APPEARANCES[kind]}
+          message={text}
+          action={kind === "breach" ? viewAlertsAction : undefined}
+        />
       ))}
       {status === "failed" && <FailureBanner error={result.error} />}
       {status !== "completed" && (

@@ -68,7 +68,7 @@ export function AcclimationCard({
       <Banner
         tone="danger"
         message="Acclimation could not be loaded."
-        action={{ label: "Try again", onPress: refetch }}
+        action={{ label: "Retry", onPress: refetch }}
       />
     );
   }
@@ -81,6 +81,7 @@ export function AcclimationCard({
     tempUnit,
   );
   const { tone } = STATUS_STYLES[status];
+  const hasInFloorSensors = sensors.floor.length + sensors.subfloor.length > 0;
   const needsFloorDetails =
     floorDifference.status === "incomplete" &&
     sensors.subfloor.length > 0 &&
@@ -97,11 +98,13 @@ export function AcclimationCard({
     >
       <View className="gap-2 rounded-control bg-inset p-2.5">
         <CheckRow {...room} />
-        <CheckRow {...floorTrend} />
-        <CheckRow {...floorDifference} />
+        {hasInFloorSensors && <CheckRow {...floorTrend} />}
+        {hasInFloorSensors && <CheckRow {...floorDifference} />}
       </View>
       <AppText variant="caption" color="muted">
-        {ACCLIMATION_CAVEAT}
+        {hasInFloorSensors
+          ? ACCLIMATION_CAVEAT
+          : "Check the floor with an in-floor logger and a moisture meter."}
       </AppText>
       {needsFloorDetails && (
         <TextButton

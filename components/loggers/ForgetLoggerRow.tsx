@@ -30,7 +30,7 @@ export function ForgetLoggerRow({
       icon={Unlink}
       label="Forget logger"
       title={`Forget ${getLoggerName(logger)}?`}
-      helpText="Its readings, thresholds and alerts will be deleted from this phone. This cannot be undone."
+      helpText="Its readings, thresholds and alerts will be deleted from this phone. This cannot be undone. Reports already built are kept."
       confirmLabel="Forget"
       busyMessage="Forgetting…"
       command={forgetCommand}

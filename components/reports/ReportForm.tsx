@@ -29,13 +29,13 @@ function BuildProgress({ job }: { job: JobState }): ReactNode {
     <>
       <JobProgress
         label="Building the report"
-        helpText="Keep the app open while the CSV and the PDF are written."
+        helpText="Keep Stillgrain open while the CSV and the PDF are written."
         job={job}
       />
       <LeaveGuard
         title="Stop building the report?"
         helpText="Nothing of it will be kept."
-        cancelLabel="Keep building"
+        cancelLabel="Keep going"
         leaveLabel="Stop"
       />
     </>

@@ -6,13 +6,9 @@ import { Card } from "@/components/shared/Card";
 import { ChoiceField } from "@/components/shared/ChoiceField";
 import { SwitchRow } from "@/components/shared/SettingsRows";
 import { TextField } from "@/components/shared/TextField";
+import { TEMP_UNIT_OPTIONS } from "@/constants/quantities";
 import type { ReportFormState } from "@/hooks/useReportForm";
 import { validateTextField } from "@/utils/textFields";
-
-const UNIT_OPTIONS = [
-  { value: "C", label: "Celsius (°C)" },
-  { value: "F", label: "Fahrenheit (°F)" },
-] as const;
 
 interface OptionCardProps {
   form: ReportFormState;
@@ -63,7 +59,7 @@ export function ReportFormatCard({
       />
       <ChoiceField
         label="Units"
-        options={UNIT_OPTIONS}
+        options={TEMP_UNIT_OPTIONS}
         selectedValue={options.tempUnit}
         onSelect={(tempUnit) => changeFormat({ tempUnit })}
       />

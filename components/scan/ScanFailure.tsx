@@ -1,7 +1,7 @@
 import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/shared/Banner";
+import { FailureBanner } from "@/components/loggers/FailureBanner";
 import { Button } from "@/components/shared/Button";
 import { EmptyState } from "@/components/shared/EmptyState";
 import { ErrorState } from "@/components/shared/ErrorState";
@@ -21,7 +21,7 @@ export function ScanFailure({ error, onRetry }: ScanFailureProps): ReactNode {
   if (errorCode === "bluetoothOff") {
     return (
       <>
-        <Banner tone="caution" message="Turn on Bluetooth" />
+        <FailureBanner error={error} />
         <EmptyState
           icon={BluetoothOff}
           tone="caution"

@@ -5,23 +5,18 @@ import { type ReactNode, useState } from "react";
 
 import { Banner } from "@/components/shared/Banner";
 import { ErrorText } from "@/components/shared/ErrorText";
-import { type Option, OptionSheet } from "@/components/shared/OptionSheet";
+import { OptionSheet } from "@/components/shared/OptionSheet";
 import {
   SettingsGroup,
   SettingsRow,
   SwitchRow,
 } from "@/components/shared/SettingsRows";
+import { TEMP_UNIT_OPTIONS } from "@/constants/quantities";
 import { useNotificationSetting } from "@/hooks/useNotificationSetting";
 import { useOpenSystemSettings } from "@/hooks/useOpenSystemSettings";
 import { usePreference } from "@/hooks/usePreference";
 import { useSetTempUnit } from "@/hooks/useSettingsCommands";
-import type { TempUnit } from "@/types/preferences.types";
 import { getUnitSymbol } from "@/utils/valueFormat";
-
-const TEMP_UNIT_OPTIONS: Option<TempUnit>[] = [
-  { value: "C", label: "Celsius (°C)" },
-  { value: "F", label: "Fahrenheit (°F)" },
-];
 
 export function PreferenceRows(): ReactNode {
   const tempUnit = usePreference("tempUnit");

@@ -23,7 +23,7 @@ export function ErrorState({
       title={title}
       helpText={getUserMessage(error)}
     >
-      <Button label="Try again" onPress={onRetry} />
+      <Button label="Retry" onPress={onRetry} />
     </EmptyState>
   );
 }
