@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 
 import { DAY_SECONDS } from "@/constants/time";
+import { SimulatedSht43 } from "@/dev/simulator/sensirion/SimulatedSht43";
 import { createClimate } from "@/dev/simulator/climate";
 import type { SimulatedLogger } from "@/dev/simulator/SimulatedLogger";
 import { SIMULATED_LOGGER_FACTORIES } from "@/dev/simulator/simulatedLoggerTable";
@@ -36,6 +37,7 @@ export class ScheduleRunner {
   readonly model = new SoakModel();
   readonly logger: SimulatedLogger;
   loggerId = "";
+  addedAt = 0;
   private statementsUntilFault = Infinity;
   private hasCrashed = false;
   private lastSeq = 0;
@@ -46,8 +48,10 @@ export class ScheduleRunner {
     readonly app: TestApp,
     readonly schedule: Schedule,
   ) {
+    const { logScale = 1 } = schedule;
     this.logger = SIMULATED_LOGGER_FACTORIES[schedule.loggerKind](app.clock, {
-      ...LOG_GEOMETRY,
+      capacity: (LOG_GEOMETRY.capacity + 1) * logScale - 1,
+      eraseBlockSize: LOG_GEOMETRY.eraseBlockSize * logScale,
       climate: createClimate(schedule.climateSeed),
     });
     this.logger.setClockDrift(schedule.driftPpm);
@@ -126,6 +130,7 @@ export class ScheduleRunner {
       await seedLocation(services.database, { id });
     const storedLogger = await this.app.addLogger(this.logger);
     this.loggerId = storedLogger.id;
+    this.addedAt = storedLogger.addedAt;
     this.intervalChoices = storedLogger.supportedIntervalMinutes;
     await services.loggers.saveSettings(this.loggerId, {
       locationId: this.model.stays[0].locationId,
@@ -206,9 +211,18 @@ export class ScheduleRunner {
     const minutes =
       this.intervalChoices[choiceIndex % this.intervalChoices.length];
     if (minutes === undefined) return;
+    const { log } = this.logger;
+    const { eraseCount } = log.state;
+    const oldestIndex = log.getOldestIndex();
+    const endIndex = this.logger.getDownloadableEndIndex();
     await this.app.clock.runUntilSettled(
       this.app.services.loggers.changeInterval(this.loggerId, minutes),
     );
+    // The app may erase a log only after saving it. The completed download requires the older records.
+    if (log.state.eraseCount > eraseCount && endIndex > oldestIndex) {
+      this.model.offeredIndexes.add(endIndex - 1);
+      this.model.requiredIndexes.add(endIndex - 1);
+    }
   }
 
   private async editThreshold(limits: Limits) {
@@ -241,7 +255,10 @@ export class ScheduleRunner {
     this.statementsUntilFault = Infinity;
     this.logger.armTransferFault(null);
     this.logger.state.pendingRejection = null;
+    const { logger } = this;
     await this.waitInBackground(1);
+    while (logger instanceof SimulatedSht43 && logger.hasPageFullFault())
+      await this.waitInBackground(logger.getIntervalMinutes() * 60);
     const result = await this.app.clock.runUntilSettled(this.startDownload());
     if (result.status === "failed") throw result.error;
     assert.equal(result.status, "completed");

@@ -29,14 +29,30 @@ function assertNoBreachMissed(
     const { seq, rh, recordedAt } = reading;
     const limits = model.judgedRecords.get(seq)?.limits;
     if (rh! >= (limits?.min ?? 0) && rh! <= (limits?.max ?? 100)) continue;
+    const expectedBound = rh! > (limits?.max ?? 100) ? "max" : "min";
     const isCovered = events.some(
-      ({ occurredAt, endedAt }) =>
+      ({ bound, occurredAt, endedAt }) =>
+        bound === expectedBound &&
         occurredAt <= recordedAt &&
         recordedAt <= endedAt + TIME_TOLERANCE_SECONDS,
     );
     if (!isCovered)
       assert.fail(
         `No event covers ${JSON.stringify(reading)}, which is outside ${JSON.stringify(limits)}`,
+      );
+  }
+}
+
+function assertNoFalseBreach(samples: Sample[], events: Breach[]) {
+  for (const event of events) {
+    const hasBreachingSample = samples.some(
+      (sample) =>
+        Math.abs(sample.recordedAt - event.occurredAt) <=
+          TIME_TOLERANCE_SECONDS && getExcessHundredths(sample, event) > 0,
+    );
+    if (!hasBreachingSample)
+      assert.fail(
+        `Event ${JSON.stringify(event)} starts at no value beyond its limit`,
       );
   }
 }
@@ -127,6 +143,7 @@ export function assertBreaches(
   );
   const orderedReadings = readings.filter(isInLogOrder);
   assertNoBreachMissed(model, orderedReadings, events);
+  assertNoFalseBreach([...readings, ...liveValues], events);
   assertNoBreachesMerged(orderedReadings, events);
   assertNoBreachDoubled(model, readings, liveValues, events);
 }

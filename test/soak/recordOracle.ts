@@ -1,7 +1,9 @@
 // Compares the downloaded readings with the simulated logger's own record of the truth.
 import assert from "node:assert/strict";
 
+import { DAY_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import type { SimulatedRecord } from "@/dev/simulator/SimulatedLog";
+import { getEpochSeconds } from "@/services/timers";
 import type { ScheduleRunner } from "@/test/soak/ScheduleRunner";
 import type { StoredReading } from "@/types/history.types";
 
@@ -68,22 +70,34 @@ export function assertRecordsStoredOnce(
   );
 }
 
+/** The latest time at which the schedule gives an estimate a cause. */
+function getLatestEstimateTime({ app, schedule, addedAt }: ScheduleRunner) {
+  const { loggerKind, driftPpm, earlierSteps, steps } = schedule;
+  const now = getEpochSeconds(app.clock);
+  const hasStep = (kind: string) =>
+    [...earlierSteps, ...steps].some((step) => step.kind === kind);
+  if (loggerKind === "ruuviTag") return -Infinity;
+  // A Sensirion sample has no timestamp, so an old one is an estimate even without a fault.
+  if (loggerKind === "sensirion") return now - 27 * DAY_SECONDS;
+  if (loggerKind === "sensirionDiy") return now - 90 * MINUTE_SECONDS;
+  if (hasStep("batteryChange") || hasStep("clockOffset")) return now;
+  if (driftPpm === 0) return -Infinity;
+  // Drift is measured from the first clock reading of a log.
+  return hasStep("logReset") ? now : addedAt;
+}
+
 /** Keeps the app from passing the time check by marking every time estimated. */
 export function assertEstimatesHaveCause(
-  { schedule, logger }: ScheduleRunner,
+  runner: ScheduleRunner,
   readings: StoredReading[],
 ) {
-  const hasClockJump = [...schedule.earlierSteps, ...schedule.steps].some(
-    ({ kind }) => kind === "batteryChange" || kind === "clockOffset",
-  );
-  if (hasClockJump || schedule.driftPpm !== 0) return;
-  // A Sensirion sample has no timestamp, so an old one is an estimate even without a fault.
-  if (logger.model === "sensirion") return;
+  const latestTime = getLatestEstimateTime(runner) + TIME_TOLERANCE_SECONDS;
   const estimatedReading = readings.find(
-    ({ isTimeEstimated }) => isTimeEstimated,
+    ({ isTimeEstimated, recordedAt }) =>
+      isTimeEstimated && recordedAt > latestTime,
   );
   assert.ok(
     !estimatedReading,
-    `Reading ${JSON.stringify(estimatedReading)} is marked estimated without a clock fault`,
+    `Reading ${JSON.stringify(estimatedReading)} is marked estimated; expected no estimate after ${latestTime}`,
   );
 }

@@ -20,6 +20,8 @@ export const LOGGER_KINDS = Object.keys(
 
 /** A small log, so that most schedules wrap it. */
 export const LOG_GEOMETRY = { capacity: 59, eraseBlockSize: 10 };
+/** Makes the log span several batches. */
+const LARGE_LOG_SCALE = 25;
 
 export type Step =
   | { kind: "waitIntervals"; intervalCount: number; extraSeconds: number }
@@ -40,6 +42,8 @@ export interface Schedule {
   loggerKind: SimulatedLoggerKind;
   climateSeed: number;
   driftPpm: number;
+  /** Multiplies LOG_GEOMETRY; 1 by default. */
+  logScale?: number;
   /** What happens to the logger before the app first connects. */
   earlierSteps: Step[];
   steps: Step[];
@@ -55,14 +59,20 @@ function createStep(kind: Step["kind"], weight: number, fields = {}) {
   return { kind, weight, arbitrary: arbitrary as fc.Arbitrary<Step> };
 }
 
-function createFaultArbitrary(possibleFaults: readonly FaultKind[]) {
+function createFaultArbitrary(
+  possibleFaults: readonly FaultKind[],
+  logScale: number,
+) {
   const kinds = TRANSFER_FAULT_KINDS.filter((kind) =>
     possibleFaults.includes(kind),
   );
   return fc.record(
     {
       kind: fc.constantFrom(...kinds),
-      afterRecordCount: fc.oneof(fc.nat(8), fc.nat(LOG_GEOMETRY.capacity)),
+      afterRecordCount: fc.oneof(
+        fc.nat(8),
+        fc.nat(LOG_GEOMETRY.capacity * logScale),
+      ),
       frameCount: fc.integer({ min: 1, max: 3 }),
     },
     { noNullPrototype: true },
@@ -70,7 +80,7 @@ function createFaultArbitrary(possibleFaults: readonly FaultKind[]) {
 }
 
 /** Steps that need no app. */
-function listLoggerSteps(possibleFaults: readonly string[]) {
+function listLoggerSteps(possibleFaults: readonly string[], logScale: number) {
   const faultSteps = [
     createStep("batteryChange", 2),
     createStep("logReset", 1),
@@ -85,7 +95,7 @@ function listLoggerSteps(possibleFaults: readonly string[]) {
   ];
   return [
     createStep("waitIntervals", 12, {
-      intervalCount: fc.oneof(fc.nat(10), fc.nat(80)),
+      intervalCount: fc.oneof(fc.nat(10), fc.nat(80 * logScale)),
       extraSeconds: fc.nat(300),
     }),
     createStep("waitDays", 2, { dayCount: fc.integer({ min: 1, max: 90 }) }),
@@ -96,12 +106,14 @@ function listLoggerSteps(possibleFaults: readonly string[]) {
   ];
 }
 
-function listAppSteps(possibleFaults: readonly FaultKind[]) {
+function listAppSteps(possibleFaults: readonly FaultKind[], logScale: number) {
   return [
     createStep("download", 5, { fault: fc.constant(null) }),
-    createStep("download", 6, { fault: createFaultArbitrary(possibleFaults) }),
-    createStep("cancelDownload", 2, { afterMs: fc.nat(500) }),
-    createStep("crashDuringDownload", 1, { afterMs: fc.nat(500) }),
+    createStep("download", 6, {
+      fault: createFaultArbitrary(possibleFaults, logScale),
+    }),
+    createStep("cancelDownload", 2, { afterMs: fc.nat(500 * logScale) }),
+    createStep("crashDuringDownload", 1, { afterMs: fc.nat(500 * logScale) }),
     createStep("watchLive", 2, { seconds: fc.nat(5) }),
     createStep("changeInterval", 3, { choiceIndex: fc.nat(9) }),
     createStep("editThreshold", 2, {
@@ -132,14 +144,16 @@ function listAppSteps(possibleFaults: readonly FaultKind[]) {
 
 function createScheduleArbitrary(
   loggerKind: SimulatedLoggerKind,
+  logScale: number,
 ): fc.Arbitrary<Schedule> {
   const { possibleFaults, maxDriftPpm } = SIMULATED_LOGGER_FACTORIES[
     loggerKind
   ](new VirtualClock(0));
-  const loggerSteps = listLoggerSteps(possibleFaults);
+  const loggerSteps = listLoggerSteps(possibleFaults, logScale);
   return fc.record(
     {
       loggerKind: fc.constant(loggerKind),
+      logScale: fc.constant(logScale),
       climateSeed: fc.nat(1_000),
       driftPpm: fc.oneof(
         fc.constantFrom(0, maxDriftPpm, -maxDriftPpm),
@@ -147,7 +161,7 @@ function createScheduleArbitrary(
       ),
       earlierSteps: fc.array(fc.oneof(...loggerSteps), { maxLength: 4 }),
       steps: fc.array(
-        fc.oneof(...loggerSteps, ...listAppSteps(possibleFaults)),
+        fc.oneof(...loggerSteps, ...listAppSteps(possibleFaults, logScale)),
         { maxLength: 20, size: "max" },
       ),
     },
@@ -156,5 +170,10 @@ function createScheduleArbitrary(
 }
 
 export function createSchedulesArbitrary(loggerKinds: SimulatedLoggerKind[]) {
-  return fc.oneof(...loggerKinds.map(createScheduleArbitrary));
+  return fc.oneof(
+    ...loggerKinds.flatMap((kind) => [
+      { weight: 9, arbitrary: createScheduleArbitrary(kind, 1) },
+      { weight: 1, arbitrary: createScheduleArbitrary(kind, LARGE_LOG_SCALE) },
+    ]),
+  );
 }
