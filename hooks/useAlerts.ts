@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -12,6 +11,7 @@ import {
   listAlerts,
 } from "@/database/alertEvents";
 import { findLocation } from "@/database/locations";
+import { useFocusedQueryOptions } from "@/hooks/useFocusedQueryOptions";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import type { AlertEvent, AlertFilter } from "@/types/alert.types";
 
@@ -45,6 +45,7 @@ export function useAlerts(
 ): UseInfiniteQueryResult<AlertEvent[]> {
   const { database } = useServices();
   return useInfiniteQuery({
+    ...useFocusedQueryOptions(),
     queryKey: ["alerts", filter],
     queryFn: ({ pageParam }) =>
       database.read((db) => listAlerts(db, filter, pageParam, PAGE_SIZE)),
@@ -52,6 +53,5 @@ export function useAlerts(
     getNextPageParam: (page) =>
       page.length < PAGE_SIZE ? null : page[page.length - 1],
     select: ({ pages }) => pages.flat(),
-    enabled: useIsFocused(),
   });
 }

@@ -10,6 +10,11 @@ import type { DownloadState } from "@/types/download.types";
 import type { Logger } from "@/types/logger.types";
 
 const QUEUED_STATE: DownloadState = { status: "queued" };
+const RUNNING_STATUSES: DownloadState["status"][] = [
+  "queued",
+  "connecting",
+  "downloading",
+];
 
 interface Downloads {
   isRunning: boolean;
@@ -21,11 +26,18 @@ interface Downloads {
 /** Starts the downloads on mount and cancels them on unmount. `loggerIds` must keep its identity. */
 export function useDownloads(loggerIds: readonly string[]): Downloads {
   const { downloads, device } = useServices();
-  const statuses = useStore(
+  const { isRunning, completedCount } = useStore(
     downloads.store,
-    useShallow((states) =>
-      loggerIds.map((id) => (states[id] ?? QUEUED_STATE).status),
-    ),
+    useShallow((states) => {
+      const statuses = loggerIds.map(
+        (id) => (states[id] ?? QUEUED_STATE).status,
+      );
+      return {
+        isRunning: statuses.some((status) => RUNNING_STATUSES.includes(status)),
+        completedCount: statuses.filter((status) => status === "completed")
+          .length,
+      };
+    }),
   );
 
   const startDownloads = useCallback(
@@ -49,13 +61,8 @@ export function useDownloads(loggerIds: readonly string[]): Downloads {
   }, [startDownloads, cancel, loggerIds]);
 
   return {
-    isRunning: statuses.some(
-      (status) =>
-        status === "queued" ||
-        status === "connecting" ||
-        status === "downloading",
-    ),
-    completedCount: statuses.filter((status) => status === "completed").length,
+    isRunning,
+    completedCount,
     cancel,
     retry: (loggerId) => void startDownloads([loggerId]),
   };

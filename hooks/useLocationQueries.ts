@@ -12,6 +12,7 @@ import {
   type LocationDetail,
 } from "@/database/locationSummaries";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
+import type { AlertEvent } from "@/types/alert.types";
 import type { Location } from "@/types/location.types";
 
 interface EditableLocation {
@@ -23,12 +24,33 @@ export function useHomeSummary(): UseQueryResult<HomeSummary> {
   return useStoredQuery(["homeSummary"], getHomeSummary);
 }
 
+function useLocationDetailPart<T>(
+  locationId: string,
+  selectPart: (detail: LocationDetail) => T,
+): UseQueryResult<T | null> {
+  return useStoredQuery(
+    ["locationDetail", locationId],
+    (db) => findLocationDetail(db, locationId),
+    (detail) => detail && selectPart(detail),
+  );
+}
+
+/** Leaves out the open alerts, which change with every live value of a breach. */
 export function useLocationDetail(
   locationId: string,
-): UseQueryResult<LocationDetail | null> {
-  return useStoredQuery(["locationDetail", locationId], (db) =>
-    findLocationDetail(db, locationId),
+): UseQueryResult<Omit<LocationDetail, "openAlerts"> | null> {
+  return useLocationDetailPart(
+    locationId,
+    ({ openAlerts, ...otherFields }) => otherFields,
   );
+}
+
+export function useOpenAlerts(locationId: string): AlertEvent[] {
+  const { data } = useLocationDetailPart(
+    locationId,
+    ({ openAlerts }) => openAlerts,
+  );
+  return data ?? [];
 }
 
 export function useEditableLocation(

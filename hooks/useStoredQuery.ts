@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import {
   keepPreviousData,
   type QueryKey,
@@ -8,22 +7,25 @@ import {
 
 import { useServices } from "@/contexts/ServicesContext";
 import type { DatabaseWork } from "@/database/Database";
+import { useFocusedQueryOptions } from "@/hooks/useFocusedQueryOptions";
 
 /**
  * Reads stored data and reads it again after each commit while the screen is focused.
  * When queryKey changes, the previous result stays until the new one arrives.
  * `work` must resolve to null, not undefined, for a missing row.
+ * With `select`, the caller re-renders only when the selected part changes.
  */
-export function useStoredQuery<T>(
+export function useStoredQuery<T, Selected = T>(
   queryKey: QueryKey,
   work: DatabaseWork<T>,
-): UseQueryResult<T> {
+  select?: (data: T) => Selected,
+): UseQueryResult<Selected> {
   const { database } = useServices();
-  const isFocused = useIsFocused();
   return useQuery({
+    ...useFocusedQueryOptions(),
     queryKey,
     queryFn: () => database.read(work),
-    enabled: isFocused,
+    select,
     placeholderData: keepPreviousData,
   });
 }

@@ -62,7 +62,7 @@ function HistoryTiles({
 export function LocationOverview({
   detail,
 }: {
-  detail: LocationDetail;
+  detail: Omit<LocationDetail, "openAlerts">;
 }): ReactNode {
   const { location, loggers, sensors, pastLoggers } = detail;
   const { navigate } = useNavigation();
