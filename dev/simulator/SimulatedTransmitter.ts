@@ -2,7 +2,8 @@ import type { Unsubscribe } from "@/types/common.types";
 import type { Clock } from "@/types/ports.types";
 
 const TICK_MS = 50;
-const UNPACED_RECORDS_PER_TICK = 1_000;
+// A tick runs on the app's thread, so it has to stay short.
+const UNPACED_RECORDS_PER_TICK = 250;
 
 export const TRANSFER_FAULT_KINDS = [
   "drop",
