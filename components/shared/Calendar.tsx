@@ -1,12 +1,16 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ComponentProps, ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import DateTimePicker from "react-native-ui-datepicker";
 
 import { Icon } from "@/components/shared/Icon";
 import { FONT_FAMILIES, RADII, TYPE_SCALE } from "@/constants/theme";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
+const MAX_FONT_SCALE = 1.3;
+// Extends into the sheet's padding, so that a day is 44 pt wide on a 320 pt screen.
+const CONTAINER_STYLE = { marginHorizontal: -10 };
 const TOUCH_TARGET = {
   minWidth: 44,
   minHeight: 44,
@@ -19,10 +23,13 @@ export function Calendar(
   props: ComponentProps<typeof DateTimePicker>,
 ): ReactNode {
   const colors = useThemeColors();
+  const { fontScale } = useWindowDimensions();
+  // The grid has a fixed size, and the library offers no maxFontSizeMultiplier.
+  const fontSizeFactor = Math.min(1, MAX_FONT_SCALE / fontScale);
   const label = {
     color: colors.ink,
     fontFamily: FONT_FAMILIES.regular,
-    fontSize: TYPE_SCALE.body.fontSize,
+    fontSize: TYPE_SCALE.body.fontSize * fontSizeFactor,
   };
   const strongLabel = { ...label, fontFamily: FONT_FAMILIES.semibold };
   const selectedCell = {
@@ -33,6 +40,7 @@ export function Calendar(
   return (
     <DateTimePicker
       {...props}
+      style={CONTAINER_STYLE}
       components={{
         IconPrev: <Icon icon={ChevronLeft} color="ink" />,
         IconNext: <Icon icon={ChevronRight} color="ink" />,
@@ -47,7 +55,7 @@ export function Calendar(
         weekday_label: {
           ...label,
           color: colors.muted,
-          fontSize: TYPE_SCALE.caption.fontSize,
+          fontSize: TYPE_SCALE.caption.fontSize * fontSizeFactor,
         },
         day_label: label,
         month_label: label,

@@ -1,13 +1,17 @@
 import { BottomSheet } from "@expo/ui/community/bottom-sheet";
 import { createContext, type ReactNode, use, useEffect, useRef } from "react";
 import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/shared/AppText";
 import { Button, type ButtonProps } from "@/components/shared/Button";
 import { ButtonRow } from "@/components/shared/ButtonRow";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
-const MAX_CONTENT_HEIGHT_RATIO = 0.7;
+// Android's sheet is at most this wide, but @expo/ui gives its content the window's width.
+const MAX_CONTENT_WIDTH = 640;
+// Of the safe area's height. The rest holds the system's drag handle, also in landscape.
+const MAX_CONTENT_HEIGHT_RATIO = 0.85;
 
 /** Dismisses the sheet, then runs `afterClose`: iOS cannot present another modal until the dismissal ends. */
 type CloseSheet = (afterClose?: () => void) => void;
@@ -44,6 +48,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const colors = useThemeColors();
   const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const safeAreaHeight = windowHeight - insets.top - insets.bottom;
   const sheetRef = useRef<BottomSheet>(null);
   const afterCloseRef = useRef<() => void>(undefined);
 
@@ -75,12 +81,19 @@ export function Sheet({
       }}
       onClose={handleClose}
     >
-      <View className="mx-auto w-full max-w-3xl gap-4 px-4 pb-4 pt-3">
+      <View
+        className="mx-auto w-full pt-3"
+        style={{
+          maxWidth: MAX_CONTENT_WIDTH,
+          maxHeight: safeAreaHeight * MAX_CONTENT_HEIGHT_RATIO,
+        }}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: windowHeight * MAX_CONTENT_HEIGHT_RATIO }}
+          // Without it, Android's sheet takes the vertical drags.
+          nestedScrollEnabled
         >
-          <View className="gap-2">
+          <View className="gap-2 px-4">
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
@@ -88,16 +101,18 @@ export function Sheet({
             <CloseSheetContext value={closeSheet}>{children}</CloseSheetContext>
           </View>
         </ScrollView>
-        <ButtonRow>
-          <Button
-            label={cancelLabel}
-            variant="secondary"
-            onPress={closeSheet}
-          />
-          {action && (
-            <Button {...action} onPress={() => closeSheet(action.onPress)} />
-          )}
-        </ButtonRow>
+        <View className="p-4">
+          <ButtonRow>
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              onPress={closeSheet}
+            />
+            {action && (
+              <Button {...action} onPress={() => closeSheet(action.onPress)} />
+            )}
+          </ButtonRow>
+        </View>
       </View>
     </BottomSheet>
   );
