@@ -99,9 +99,20 @@ export function SwitchRow({
   const colors = useThemeColors();
   return (
     <View className={ROW_CLASS}>
-      <RowLabel {...labelProps} />
+      {/* Only enlarges the touch target. Screen readers and keyboards use the switch. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!isOn)}
+        className="flex-1 flex-row items-center gap-2.5 self-stretch active:opacity-70"
+      >
+        <RowLabel {...labelProps} />
+      </Pressable>
       <Switch
-        aria-label={labelProps.label}
+        // iOS aligns a switch to the top of its row by default.
+        className="self-center"
+        // Unlike View, Switch does not translate aria-label for the native view.
+        accessibilityLabel={labelProps.label}
         value={isOn}
         onValueChange={onChange}
         thumbColor={colors.onBand}

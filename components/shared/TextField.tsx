@@ -10,6 +10,7 @@ import {
 import { FONT_FAMILIES, TYPE_SCALE } from "@/constants/theme";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
+const MAX_FONT_SCALE = 2;
 // No lineHeight: iOS draws a single-line input's text off-centre when it is set.
 const INPUT_STYLE = {
   fontFamily: FONT_FAMILIES.regular,
@@ -35,10 +36,13 @@ export function TextField({
       <View className={getFieldBoxClass(!!errorMessage)}>
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
+          // iOS does not scroll a multiline input clear of the keyboard while the input can scroll itself.
+          scrollEnabled={!inputProps.multiline}
           {...inputProps}
-          className={`min-w-0 flex-1 rounded-control p-3 text-ink ${inputProps.multiline ? "max-h-48 min-h-24" : "min-h-11"}`}
+          className={`min-w-0 flex-1 rounded-control p-3 text-ink ${inputProps.multiline ? "min-h-24" : "min-h-11"}`}
           style={INPUT_STYLE}
         />
         {!!unit && (
