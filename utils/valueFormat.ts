@@ -58,9 +58,12 @@ export function formatDifference(
   return `${formatOneDecimal(scaledDifference)} ${getUnitSymbol(quantity, tempUnit)}`;
 }
 
+// Hermes creates a native formatter for every toLocaleString call.
+const INTEGER_FORMAT = new Intl.NumberFormat("en-US");
+
 /** "1,000" */
 export function formatInteger(value: number): string {
-  return value.toLocaleString("en-US");
+  return INTEGER_FORMAT.format(value);
 }
 
 /** "1 logger", "1,000 new readings" */
