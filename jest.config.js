@@ -27,7 +27,12 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/**/*.test.tsx"],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // The source that Metro bundles. Babel does not find the worklets in the CommonJS build.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: [
       "react-native-gesture-handler/jestSetup",

@@ -1,96 +1,82 @@
-// Renders every screen with React Native's own components, which reject code that a browser accepts.
-import { act, render, screen } from "@testing-library/react-native";
+// React Native rejects or ignores code and styles that a browser accepts.
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { colorScheme } from "nativewind";
+import { getWarnings } from "react-native-css-interop/test";
 
-import { App } from "@/app/app";
-import { LocationsScreen } from "@/app/locations";
-import { ErrorState } from "@/components/shared/ErrorState";
-import { LoadingCards } from "@/components/shared/LoadingCards";
-import { moveLogger } from "@/database/placements";
-import { TEST_START_TIME } from "@/test/support/testPorts";
-import { createTestServices } from "@/test/support/testServices";
-
-// TanStack Query's timers would otherwise keep Jest running.
-jest.useFakeTimers({
-  doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
-});
+import { DARK_COLORS, LIGHT_COLORS } from "@/constants/theme";
+import { renderScreen } from "@/test/platform/phoneApp";
 
 function getHistoryFilter({ locationId }) {
   return { scope: { kind: "location", locationId }, range: "7d" };
 }
 
-const ROUTES = [
-  ["Locations", () => undefined],
-  ["LocationForm", ({ locationId }) => ({ locationId })],
-  ["LocationDetail", ({ locationId }) => ({ locationId })],
-  ["Scan", ({ locationId }) => ({ locationId })],
-  ["LoggerDetail", ({ loggerId }) => ({ loggerId })],
-  ["Live", ({ loggerId }) => ({ loggerId })],
-  [
-    "Download",
-    (ids) => ({
-      loggerIds: [ids.loggerId],
-      scope: getHistoryFilter(ids).scope,
-    }),
-  ],
-  ["Graph", getHistoryFilter],
-  ["List", getHistoryFilter],
-  ["ReportBuilder", getHistoryFilter],
-  ["Reports", () => undefined],
-  ["ReportDetail", ({ reportId }) => ({ reportId })],
-  ["Alerts", () => ({})],
-  ["Settings", () => undefined],
-  ["Restore", () => undefined],
+function getDownloadParams({ loggerId }) {
+  return { loggerIds: [loggerId], scope: { kind: "logger", loggerId } };
+}
+
+/** A route, text that the screen shows once it has loaded, and the route's params. */
+const SCREENS = [
+  ["Locations", "Kitchen", () => undefined],
+  ["LocationForm", "Delete location", ({ locationId }) => ({ locationId })],
+  ["LocationDetail", "Acclimation", ({ locationId }) => ({ locationId })],
+  ["Scan", "Already added", ({ locationId }) => ({ locationId })],
+  ["LoggerDetail", "Kitchen", ({ loggerId }) => ({ loggerId })],
+  ["Live", /^Updated/, ({ loggerId }) => ({ loggerId })],
+  ["Download", "View list", getDownloadParams],
+  ["Graph", "Mean", getHistoryFilter],
+  ["List", /^Floor · By the sink/, getHistoryFilter],
+  ["ReportBuilder", "By the sink", getHistoryFilter],
+  ["Reports", /report: Kitchen/, () => undefined],
+  ["ReportDetail", /report: Kitchen/, ({ reportId }) => ({ reportId })],
+  ["Alerts", /By the sink/, () => ({})],
+  ["Settings", "Temperature unit", () => undefined],
+  ["Restore", "Choose a file", () => undefined],
 ];
 
-async function createAppWithHistory() {
-  const { services, clock, simulated, addLogger } = await createTestServices();
-  const { id: locationId } = await services.locations.createLocation({
-    name: "Kitchen",
-  });
-  simulated.floor.holdRecords(100);
-  const { id: loggerId } = await addLogger(simulated.floor);
-  await services.database.write((db) =>
-    moveLogger(
-      db,
-      { loggerId, locationId, channelLabel: null },
-      TEST_START_TIME,
-    ),
-  );
-  await clock.runUntilSettled(services.downloads.download(loggerId));
-  const { id: reportId } = await clock.runUntilSettled(
-    services.reports.buildReport({ locationIds: [locationId], range: "all" }),
-  );
-  return { services, clock, ids: { locationId, loggerId, reportId } };
-}
+const consoleError = jest.spyOn(console, "error");
 
-/** Several rounds, because a finished query can mount a component that starts another. */
-async function advanceTimers(clock) {
-  for (let round = 0; round < 6; round++) {
-    await act(async () => {
-      await clock.advance(500);
-      jest.advanceTimersByTime(500);
-    });
-  }
-}
+beforeEach(() => {
+  consoleError.mockClear();
+  colorScheme.set("light");
+});
 
-test.each(ROUTES)(
-  "%s renders without an error",
-  async (routeName, getParams) => {
-    const consoleError = jest.spyOn(console, "error").mockClear();
-    const { services, clock, ids } = await createAppWithHistory();
-    render(<App startServices={async () => services} />, {
-      unstable_validateStringsRenderedWithinText: true,
-    });
-    await advanceTimers(clock);
-    const { navigation } = screen.UNSAFE_getByType(LocationsScreen).props;
+test.each(SCREENS)(
+  "%s renders without an error or an unsupported style",
+  async (routeName, expectedText, getParams) => {
+    const { services } = await renderScreen(routeName, getParams);
 
-    act(() => navigation.navigate(routeName, getParams(ids)));
-    await advanceTimers(clock);
-
-    expect(navigation.getState().routes.at(-1).name).toBe(routeName);
+    expect(screen.getAllByText(expectedText)[0]).toBeVisible();
     expect(consoleError).not.toHaveBeenCalled();
-    expect(screen.UNSAFE_queryAllByType(ErrorState).length).toBe(0);
-    expect(screen.UNSAFE_queryAllByType(LoadingCards).length).toBe(0);
+    expect([...getWarnings()]).toEqual([]);
     expect(services.backgroundErrors.getState().error).toBeNull();
   },
 );
+
+test("Graph draws its lines once the charts are measured", async () => {
+  await renderScreen("Graph", getHistoryFilter);
+
+  for (const plot of screen.getAllByTestId("plot-container"))
+    fireEvent(plot, "layout", { nativeEvent: { layout: { width: 330 } } });
+
+  expect(screen.getAllByTestId("series-line")[0]).toBeOnTheScreen();
+  expect(consoleError).not.toHaveBeenCalled();
+});
+
+test("a switch is centred in its row", async () => {
+  await renderScreen("Settings");
+
+  expect(screen.getByRole("switch")).toHaveStyle({ alignSelf: "center" });
+});
+
+test("colour classes follow a change to dark mode", async () => {
+  await renderScreen("Locations");
+  expect(screen.getByTestId("location-card")).toHaveStyle({
+    backgroundColor: LIGHT_COLORS.surface.toLowerCase(),
+  });
+
+  act(() => colorScheme.set("dark"));
+
+  expect(screen.getByTestId("location-card")).toHaveStyle({
+    backgroundColor: DARK_COLORS.surface.toLowerCase(),
+  });
+});
