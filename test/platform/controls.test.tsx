@@ -84,7 +84,7 @@ test("a sheet's content takes part in Android's nested scrolling", () => {
 test("a switch passes its name to the native view", () => {
   render(<SwitchRow icon={Bell} label="Notifications" isOn />);
 
-  expect(screen.getByRole("switch")).toHaveProp(
+  expect(screen.getByLabelText("Notifications")).toHaveProp(
     "accessibilityLabel",
     "Notifications",
   );

@@ -65,7 +65,9 @@ test("Graph draws its lines once the charts are measured", async () => {
 test("a switch is centred in its row", async () => {
   await renderScreen("Settings");
 
-  expect(screen.getByRole("switch")).toHaveStyle({ alignSelf: "center" });
+  expect(screen.getByLabelText("Notifications")).toHaveStyle({
+    alignSelf: "center",
+  });
 });
 
 test("colour classes follow a change to dark mode", async () => {

@@ -13,3 +13,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// Android's sheet calls getMaterialColors, which jest-expo's mock of the native module lacks.
+jest.mock(
+  "../../node_modules/@expo/ui/src/jetpack-compose/ExpoUIModule",
+  () => ({
+    ExpoUIModule: { getMaterialColors: () => ({}) },
+  }),
+);
