@@ -10,6 +10,7 @@ import { IconCircle } from "@/components/shared/Icon";
 import { ReadingsStrip } from "@/components/shared/ReadingsStrip";
 import { StatusPill } from "@/components/shared/StatusPill";
 import type { Tone } from "@/components/shared/tones";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useNow } from "@/hooks/useNow";
 import { usePreference } from "@/hooks/usePreference";
 import type { AlertEvent } from "@/types/alert.types";
@@ -39,6 +40,7 @@ interface AlertCardProps {
 export function AlertCard({ alert, action }: AlertCardProps): ReactNode {
   const tempUnit = usePreference("tempUnit");
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { metric } = alert;
   const { state, label, detail } = getAlertStatus(alert, now);
   return (
@@ -72,7 +74,7 @@ export function AlertCard({ alert, action }: AlertCardProps): ReactNode {
         <AppText
           variant="caption"
           color="muted"
-          className="shrink grow basis-36 py-1"
+          className={`shrink grow py-1 ${isLargeText ? "w-full" : "basis-36"}`}
         >
           {detail}
         </AppText>
