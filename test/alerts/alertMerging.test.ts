@@ -200,6 +200,16 @@ describe("with an uncorrected clock offset of 100 s", () => {
     expect(await fixture.listAlerts()).toHaveLength(1);
   });
 
+  test("a record beyond the other limit just after a live breach is its own event", async () => {
+    const fixture = await createAlertFixture({ min: 30, max: 60 });
+    await fixture.sendLive(getTime("10:00:30"), [28]);
+    await fixture.download(getTime("10:01:40"), [100]);
+    expect(await fixture.listAlerts()).toMatchObject([
+      { bound: "min" },
+      { bound: "max", occurredAt: getTime("10:01:40") },
+    ]);
+  });
+
   test("a record from just before a live recovery does not repeat the breach", async () => {
     const fixture = await createAlertFixture();
     await fixture.sendLive(getTime("09:55"), [62]);

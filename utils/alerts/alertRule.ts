@@ -84,13 +84,11 @@ function getEndReason(breach: Breach, sample: Sample): BreachEndReason | null {
   if (breach.endedAt === MAX_TIME && limits?.[bound] !== limit)
     return "limitChange";
   if (isBeyond(bound, value, limit)) return null;
-  if (live && mayPredateLiveValue(sample, live.firstAt)) return null;
-
   const breachedBound = getBreachedBound(value, limits);
   const crossesOtherLimit = breachedBound !== null && breachedBound !== bound;
-  return hasRecovered(breach, value) || crossesOtherLimit
-    ? sample.source
-    : null;
+  if (crossesOtherLimit) return sample.source;
+  if (live && mayPredateLiveValue(sample, live.firstAt)) return null;
+  return hasRecovered(breach, value) ? sample.source : null;
 }
 
 function endCoveringBreach(timeline: Breach[], sample: Sample): void {
