@@ -63,6 +63,7 @@ async function selectAlerts(
       channel: series.channel,
       channelLabel: placements.channelLabel,
       snapshot: placements.snapshot,
+      locationId: locations.id,
       locationName: locations.name,
       lastReadingAt: LAST_READING_TIME,
     })
@@ -79,6 +80,7 @@ async function selectAlerts(
     id: breach.id,
     loggerId: logger.id,
     loggerName: getLoggerName({ ...logger, ...snapshot }),
+    locationId: row.locationId,
     locationName: row.locationName,
     channel: row.channelLabel ?? row.channel,
     metric: breach.metric,

@@ -60,6 +60,7 @@ export interface AlertEvent extends Pick<
   id: number;
   loggerId: string;
   loggerName: string;
+  locationId: string | null;
   locationName: string | null;
   channel: Channel;
   metric: Metric;

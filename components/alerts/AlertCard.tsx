@@ -9,12 +9,15 @@ import { Card } from "@/components/shared/Card";
 import { IconCircle } from "@/components/shared/Icon";
 import { ReadingsStrip } from "@/components/shared/ReadingsStrip";
 import { StatusPill } from "@/components/shared/StatusPill";
+import { TextButton } from "@/components/shared/TextButton";
 import type { Tone } from "@/components/shared/tones";
+import { useHistoryNavigation } from "@/hooks/useHistoryNavigation";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useNow } from "@/hooks/useNow";
 import { usePreference } from "@/hooks/usePreference";
 import type { AlertEvent } from "@/types/alert.types";
 import type { Metric } from "@/types/reading.types";
+import { createAlertHistoryFilter } from "@/utils/alerts/alertHistoryFilter";
 import { type AlertStatus, getAlertStatus } from "@/utils/alerts/alertStatus";
 import { formatAlertTitle } from "@/utils/alerts/alertText";
 import { formatDateTime } from "@/utils/timeFormat";
@@ -41,6 +44,7 @@ export function AlertCard({ alert, action }: AlertCardProps): ReactNode {
   const tempUnit = usePreference("tempUnit");
   const now = useNow();
   const isLargeText = useIsLargeText();
+  const openHistoryScreen = useHistoryNavigation();
   const { metric } = alert;
   const { state, label, detail } = getAlertStatus(alert, now);
   return (
@@ -78,7 +82,16 @@ export function AlertCard({ alert, action }: AlertCardProps): ReactNode {
         >
           {detail}
         </AppText>
-        {action}
+        <View className="max-w-full flex-row flex-wrap justify-end gap-x-5">
+          <TextButton
+            label="Graph"
+            accessibleName={`Graph of ${formatAlertTitle(alert)}, ${alert.loggerName}`}
+            onPress={() =>
+              openHistoryScreen("Graph", createAlertHistoryFilter(alert, now))
+            }
+          />
+          {action}
+        </View>
       </View>
     </Card>
   );

@@ -33,6 +33,13 @@ test("an alert shows its logger, location, values and duration", async ({
   );
 });
 
+test("an alert opens its location's graph", async ({ page, app }) => {
+  await seedAlerts(page, 1);
+  await app.pressButton("Graph of Ambient RH high, Pantry wall");
+  await app.expectScreen("Graph");
+  await expect(app.getText(/^Kitchen · /)).toBeVisible();
+});
+
 test("a swipe acknowledges only the swiped alert", async ({ page, app }) => {
   await seedAlerts(page, 2);
   const cards = app.getByTestId("alert-card");
