@@ -17,7 +17,8 @@ export function DownloadScreen({
 }: ScreenProps<"Download">): ReactNode {
   const { loggerIds, scope } = route.params;
   const loggersQuery = useDownloadLoggers(loggerIds);
-  const { isRunning, completedCount, cancel, retry } = useDownloads(loggerIds);
+  const { isRunning, completedCount, cancelCommand, retry } =
+    useDownloads(loggerIds);
 
   function openList(): void {
     // A second tap during the transition must not replace List itself.
@@ -54,7 +55,12 @@ export function DownloadScreen({
       </ScrollBody>
       <ActionBar>
         {isRunning ? (
-          <Button label="Cancel" variant="secondary" onPress={cancel} />
+          <Button
+            label="Cancel"
+            variant="secondary"
+            isBusy={cancelCommand.isRunning}
+            onPress={cancelCommand.run}
+          />
         ) : (
           <Button label="View list" icon={List} onPress={openList} />
         )}

@@ -5,6 +5,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { getLogger } from "@/database/loggers";
+import { type Command, useCommand } from "@/hooks/useCommand";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import type { DownloadState } from "@/types/download.types";
 import type { Logger } from "@/types/logger.types";
@@ -19,7 +20,7 @@ const RUNNING_STATUSES: DownloadState["status"][] = [
 interface Downloads {
   isRunning: boolean;
   completedCount: number;
-  cancel(): void;
+  cancelCommand: Command<void>;
   retry(loggerId: string): void;
 }
 
@@ -50,20 +51,22 @@ export function useDownloads(loggerIds: readonly string[]): Downloads {
     },
     [downloads, device],
   );
-  const cancel = useCallback(() => {
-    for (const loggerId of loggerIds) void downloads.cancel(loggerId);
-  }, [downloads, loggerIds]);
+  const cancelDownloads = useCallback(
+    () => Promise.all(loggerIds.map((id) => downloads.cancel(id))),
+    [downloads, loggerIds],
+  );
+  const cancelCommand = useCommand(cancelDownloads);
 
   // A layout effect, so that the previous download's result is never painted.
   useLayoutEffect(() => {
     void startDownloads(loggerIds);
-    return cancel;
-  }, [startDownloads, cancel, loggerIds]);
+    return () => void cancelDownloads();
+  }, [startDownloads, cancelDownloads, loggerIds]);
 
   return {
     isRunning,
     completedCount,
-    cancel,
+    cancelCommand,
     retry: (loggerId) => void startDownloads([loggerId]),
   };
 }
