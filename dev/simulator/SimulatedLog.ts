@@ -120,15 +120,12 @@ export class SimulatedLog {
 
   /** Any record ever logged, including overwritten and erased ones. */
   getRecord(index: number): SimulatedRecord {
-    const run = this.state.runs.findLast(
-      ({ firstIndex }) => firstIndex <= index,
-    );
-    if (!run) throw new RangeError(`No record with index ${index}`);
+    const run = this.getRun(index);
     const trueTime = getTrueTime(run, index);
     return {
       index,
       trueTime,
-      loggerTime: Math.round(readOscillator(run.oscillator, trueTime)),
+      loggerTime: this.getRecordLoggerTime(index),
       clockEpoch: run.oscillator.clockEpoch,
       intervalSeconds: run.intervalSeconds,
       measurements: this.geometry.channels.map((channel) =>
@@ -137,12 +134,21 @@ export class SimulatedLog {
     };
   }
 
+  getRecordLoggerTime(index: number): number {
+    const run = this.getRun(index);
+    return Math.round(readOscillator(run.oscillator, getTrueTime(run, index)));
+  }
+
   /** The records still held, oldest first. */
   listRecords(): SimulatedRecord[] {
+    return this.listIndexes().map((index) => this.getRecord(index));
+  }
+
+  listIndexes(): number[] {
     const oldestIndex = this.getOldestIndex();
     return Array.from(
       { length: this.getEndIndex() - oldestIndex },
-      (_, offset) => this.getRecord(oldestIndex + offset),
+      (_, offset) => oldestIndex + offset,
     );
   }
 
@@ -175,6 +181,14 @@ export class SimulatedLog {
         ? { ...settings.oscillator, trueTime: firstTrueTime, loggerTime: 0 }
         : settings.oscillator;
     this.startRun({ ...settings, oscillator }, firstTrueTime);
+  }
+
+  private getRun(index: number): RecordRun {
+    const run = this.state.runs.findLast(
+      ({ firstIndex }) => firstIndex <= index,
+    );
+    if (!run) throw new RangeError(`No record with index ${index}`);
+    return run;
   }
 
   private getOpenRun(): RecordRun {

@@ -3,7 +3,7 @@ import type { Clock } from "@/types/ports.types";
 
 const TICK_MS = 50;
 // A tick runs on the app's thread, so it has to stay short.
-const UNPACED_RECORDS_PER_TICK = 250;
+const UNPACED_RECORDS_PER_TICK = 125;
 
 export const TRANSFER_FAULT_KINDS = [
   "drop",

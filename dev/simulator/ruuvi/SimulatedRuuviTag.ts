@@ -7,7 +7,6 @@ import {
   OPERATIONS,
 } from "@/dev/simulator/ruuvi/firmwareCodec";
 import type { SimulatedCharacteristic } from "@/dev/simulator/SimulatedConnection";
-import type { SimulatedRecord } from "@/dev/simulator/SimulatedLog";
 import {
   type FaultKind,
   SimulatedLogger,
@@ -101,9 +100,8 @@ export class SimulatedRuuviTag extends SimulatedLogger {
     // The tag stores uptime and converts it with each request's `now`.
     const timeOffset = now - Math.floor(this.getLoggerTime());
     let frameCount = 0;
-    for (const { loggerTime, measurements } of this.listRecordsInSlotOrder(
-      since - timeOffset,
-    )) {
+    for (const index of this.listIndexesInSlotOrder(since - timeOffset)) {
+      const { loggerTime, measurements } = this.log.getRecord(index);
       const frames = encodeSampleFrames(
         endpoint,
         loggerTime + timeOffset,
@@ -143,25 +141,25 @@ export class SimulatedRuuviTag extends SimulatedLogger {
     this.startTransfer(UART_TX, this.generateFrames(request));
   }
 
-  private listRecordsInSlotOrder(minLoggerTime: number): SimulatedRecord[] {
+  private listIndexesInSlotOrder(minLoggerTime: number): number[] {
     const { capacity, eraseBlockSize: blockSize } = this.log.geometry;
     const slotCount = Math.floor(capacity / blockSize);
     const getBlockIndex = (index: number): number =>
       Math.floor((index - this.log.state.startIndex) / blockSize);
     const ramBlockIndex = getBlockIndex(this.log.getEndIndex());
-    const getSlot = ({ index }: SimulatedRecord): number =>
+    const getSlot = (index: number): number =>
       getBlockIndex(index) === ramBlockIndex
         ? slotCount
         : getBlockIndex(index) % slotCount;
-    const startsBlock = ({ index }: SimulatedRecord): boolean =>
+    const startsBlock = (index: number): boolean =>
       getBlockIndex(index) !== getBlockIndex(index - 1);
 
     return (
       this.log
-        .listRecords()
-        .filter(({ loggerTime }) => loggerTime >= minLoggerTime)
+        .listIndexes()
+        .filter((index) => this.log.getRecordLoggerTime(index) >= minLoggerTime)
         // The firmware skips the first sample that is due, unless it starts a block.
-        .filter((record, index) => index > 0 || startsBlock(record))
+        .filter((index, position) => position > 0 || startsBlock(index))
         .sort((first, second) => getSlot(first) - getSlot(second))
     );
   }
