@@ -19,6 +19,8 @@ import {
   type HistoryRequest,
   MAX_BATCH_RECORD_COUNT,
 } from "@/services/bluetooth/LoggerDriver";
+import { sleep } from "@/services/timers";
+import type { Clock } from "@/types/ports.types";
 import { LoggerError } from "@/utils/loggerError";
 
 /**
@@ -31,6 +33,7 @@ export class HistoryReader {
 
   constructor(
     private readonly log: DeviceLog,
+    private readonly clock: Clock,
     private readonly intervalSeconds: number,
     private readonly request: HistoryRequest,
   ) {
@@ -45,11 +48,11 @@ export class HistoryReader {
         (this.writer.bookmark?.savedCount ?? 0);
       this.minExpectedCount = this.writer.writtenCount + minNewCount;
       await this.saveOlderPages(minNewCount);
-      const spans = splitNewestRecords(
-        await this.readBackToAnchor(0),
-        this.request.clockReadings,
+      const records = await this.readBackToAnchor(0);
+      await this.yieldToEventLoop();
+      await this.saveSpans(
+        splitNewestRecords(records, this.request.clockReadings),
       );
-      await this.saveSpans(spans);
     });
   }
 
@@ -71,7 +74,9 @@ export class HistoryReader {
   }
 
   private async saveSpans(spans: ClockSpan[]): Promise<void> {
+    await this.yieldToEventLoop();
     spans.forEach(assignClockAnchors);
+    await this.yieldToEventLoop();
     await this.writer.writeUnsavedRecords(
       spans.flatMap(({ records }) => records),
     );
@@ -119,6 +124,11 @@ export class HistoryReader {
       "malformedData",
       `Transfer ended before index ${nextIndex}`,
     );
+  }
+
+  /** A first download holds the entire log, so each pass over the records gets its own task. */
+  private yieldToEventLoop(): Promise<void> {
+    return sleep(this.clock, 0, this.request.signal);
   }
 
   private reportProgress(receivedCount: number): void {

@@ -49,10 +49,10 @@ export function splitNewestRecords(
   records: LogRecord[],
   readings: ClockReading[],
 ): ClockSpan[] {
-  const keys = new Set(records.map(({ key }) => key));
-  const firstLocatedIndex = readings.findIndex((reading) =>
-    keys.has(parseLogPosition(reading).newestKey),
-  );
+  const firstLocatedIndex = readings.findIndex((reading) => {
+    const { newestKey } = parseLogPosition(reading);
+    return records.some(({ key }) => key === newestKey);
+  });
   return splitAtReadings(
     records,
     readings,

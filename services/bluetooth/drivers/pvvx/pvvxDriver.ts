@@ -160,7 +160,12 @@ async function openSession(
       const { intervalMinutes } = await readConfig(channel, request.signal);
       const intervalSeconds =
         (intervalMinutes ?? FIRMWARE_DEFAULT_INTERVAL_MINUTES) * MINUTE_SECONDS;
-      await new HistoryReader(log, intervalSeconds, request).readNewRecords();
+      await new HistoryReader(
+        log,
+        clock,
+        intervalSeconds,
+        request,
+      ).readNewRecords();
     },
   };
 }
