@@ -3,7 +3,6 @@ import { METRICS } from "@/constants/channels";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
 import { listBreaches, saveTimeline } from "@/database/breaches";
 import type { DatabaseHandle } from "@/database/connection";
-import { listSeriesSegments } from "@/database/seriesSegments";
 import type {
   AlertRuleResult,
   Breach,
@@ -17,16 +16,10 @@ import {
 } from "@/utils/alerts/alertRule";
 import { getSegmentAt } from "@/utils/alerts/segmentAlignment";
 
-async function listSegmentsOfSeries(
-  db: DatabaseHandle,
-  seriesId: number,
-): Promise<SeriesSegment[]> {
-  const [[loggerId]] = await db.execute<[string]>(
-    "SELECT logger_id FROM series WHERE id = ?",
-    [seriesId],
-  );
-  const segments = await listSeriesSegments(db, { kind: "logger", loggerId });
-  return segments.filter((segment) => segment.seriesId === seriesId);
+interface AlertSeries {
+  seriesId: number;
+  /** The segments of all the logger's series, so that a batch resolves them once. */
+  loggerSegments: SeriesSegment[];
 }
 
 function countDownloadedBreaches(breaches: Breach[]): number {
@@ -51,13 +44,15 @@ function listNewNotices(
 /** Call it inside the transaction that saves `readings`. It writes only the breaches that changed. */
 export async function applyAlertRule(
   db: DatabaseHandle,
-  seriesId: number,
+  { seriesId, loggerSegments }: AlertSeries,
   source: ReadingSource,
   readings: readonly AlertReading[],
 ): Promise<AlertRuleResult> {
   const result: AlertRuleResult = { breachCount: 0, notices: [] };
   if (readings.length === 0) return result;
-  const segments = await listSegmentsOfSeries(db, seriesId);
+  const segments = loggerSegments.filter(
+    (segment) => segment.seriesId === seriesId,
+  );
   const earliestTime = readings.reduce(
     (time, { recordedAt }) => Math.min(time, recordedAt),
     Infinity,

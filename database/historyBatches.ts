@@ -11,6 +11,7 @@ import {
 import { insertProvenance } from "@/database/provenance";
 import { saveDownloadedReadings } from "@/database/readingWrites";
 import { readings } from "@/database/schema";
+import { listSeriesSegments } from "@/database/seriesSegments";
 import type { EpochSeconds } from "@/types/common.types";
 import type { DownloadSummary } from "@/types/download.types";
 import type { NewReading } from "@/types/reading.types";
@@ -73,6 +74,10 @@ export async function saveHistoryBatch(
   const { records, bookmark } = batch;
   const { lastSeq } = await getLogger(db, loggerId);
   const seriesRows = await listSeries(db, loggerId);
+  const loggerSegments = await listSeriesSegments(db, {
+    kind: "logger",
+    loggerId,
+  });
   const previousTime = await findRecordTime(db, seriesRows[0].id, lastSeq);
   const recordTimes = resolveRecordTimes(records, {
     previousTime,
@@ -86,7 +91,7 @@ export async function saveHistoryBatch(
     await saveDownloadedReadings(db, series.id, newReadings);
     const { breachCount } = await applyAlertRule(
       db,
-      series.id,
+      { seriesId: series.id, loggerSegments },
       "download",
       newReadings,
     );

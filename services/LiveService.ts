@@ -5,6 +5,7 @@ import { MINUTE_SECONDS } from "@/constants/time";
 import { applyAlertRule } from "@/database/alertEvaluation";
 import { getLogger, listSeries, type Series } from "@/database/loggers";
 import { saveLiveReading } from "@/database/readingWrites";
+import { listSeriesSegments } from "@/database/seriesSegments";
 import type { AlertService } from "@/services/AlertService";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { LinkService } from "@/services/LinkService";
@@ -77,7 +78,16 @@ export class LiveService {
         (intervalMinutes ?? DEFAULT_INTERVAL_MINUTES) * MINUTE_SECONDS,
       );
       await saveLiveReading(db, series.id, measurement, intervalSeconds);
-      return applyAlertRule(db, series.id, "live", [measurement]);
+      const loggerSegments = await listSeriesSegments(db, {
+        kind: "logger",
+        loggerId: series.loggerId,
+      });
+      return applyAlertRule(
+        db,
+        { seriesId: series.id, loggerSegments },
+        "live",
+        [measurement],
+      );
     });
     await alerts.notifyBreaches(notices);
   }

@@ -10,6 +10,7 @@ import {
   saveDownloadedReadings,
   saveLiveReading,
 } from "@/database/readingWrites";
+import { listSeriesSegments } from "@/database/seriesSegments";
 import { saveThresholds } from "@/database/thresholds";
 import { parseTime, seedLogger } from "@/test/support/databaseFixtures";
 import { openSqlJsConnection } from "@/test/support/sqlJsConnection";
@@ -45,6 +46,14 @@ export async function createAlertFixture(
   const [seriesId] = logger.seriesIds;
   let lastSeq = 0;
 
+  async function getAlertSeries(db) {
+    const loggerSegments = await listSeriesSegments(db, {
+      kind: "logger",
+      loggerId: logger.id,
+    });
+    return { seriesId, loggerSegments };
+  }
+
   const fixture = {
     database,
     logger,
@@ -68,7 +77,9 @@ export async function createAlertFixture(
         const measurement = createMeasurement(value, startTime + index * 2);
         const { notices } = await fixture.database.write(async (db) => {
           await saveLiveReading(db, seriesId, measurement, INTERVAL_SECONDS);
-          return applyAlertRule(db, seriesId, "live", [measurement]);
+          return applyAlertRule(db, await getAlertSeries(db), "live", [
+            measurement,
+          ]);
         });
         fixture.notices.push(...notices);
       }
@@ -91,7 +102,12 @@ export async function createAlertFixture(
         const batch = readings.slice(start, start + batchSize);
         const { breachCount } = await fixture.database.write(async (db) => {
           await saveDownloadedReadings(db, seriesId, batch);
-          return applyAlertRule(db, seriesId, "download", batch);
+          return applyAlertRule(
+            db,
+            await getAlertSeries(db),
+            "download",
+            batch,
+          );
         });
         totalBreachCount += breachCount;
       }

@@ -5,6 +5,7 @@ import { LOGGER_MODELS } from "@/constants/loggerModels";
 import { applyAlertRule } from "@/database/alertEvaluation";
 import { saveHistoryBatch } from "@/database/historyBatches";
 import { saveLiveReading } from "@/database/readingWrites";
+import { listSeriesSegments } from "@/database/seriesSegments";
 import { getEpochSeconds } from "@/services/timers";
 import { createSampleApp } from "@/test/backup/sampleData";
 import { seedLocation, seedLogger } from "@/test/support/databaseFixtures";
@@ -127,7 +128,16 @@ async function addRandomLogger(
       laterRecordCount: 0,
     });
     await saveLiveReading(db, seriesIds[0], liveReading, 900);
-    await applyAlertRule(db, seriesIds[0], "live", [liveReading]);
+    const loggerSegments = await listSeriesSegments(db, {
+      kind: "logger",
+      loggerId,
+    });
+    await applyAlertRule(
+      db,
+      { seriesId: seriesIds[0], loggerSegments },
+      "live",
+      [liveReading],
+    );
   });
 }
 
