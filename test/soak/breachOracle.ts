@@ -60,7 +60,13 @@ function assertNoFalseBreach(samples: Sample[], events: Breach[]) {
 /** An event that spans a recovery hides the breach after it. */
 function assertNoBreachesMerged(readings: StoredReading[], events: Breach[]) {
   for (const event of events) {
+    // An estimated time can also fall before that of a recovery that was logged earlier.
+    const estimatedStart = readings.find(
+      ({ recordedAt, isTimeEstimated }) =>
+        isTimeEstimated && recordedAt === event.occurredAt,
+    );
     const recovery = readings.find((reading) => {
+      if (estimatedStart && reading.seq < estimatedStart.seq) return false;
       const secondsAfterLiveStart =
         reading.recordedAt - (event.live?.firstAt ?? Infinity);
       const mayPredateLiveStart =

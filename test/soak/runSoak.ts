@@ -102,12 +102,17 @@ export async function runSoak(
   loggerKinds: SimulatedLoggerKind[],
   seed: number,
   runCount: number,
+  firstRunIndex = 0,
 ) {
   const property = fc.asyncProperty(
     createSchedulesArbitrary(loggerKinds),
     checkSchedule,
   );
-  const details = await fc.check(property, { seed, numRuns: runCount });
+  const details = await fc.check(property, {
+    seed,
+    numRuns: runCount,
+    path: String(firstRunIndex),
+  });
   const failureReport = details.failed
     ? `${fc.defaultReportMessage(details)}\n${inspect(details.errorInstance)}`
     : null;

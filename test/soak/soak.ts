@@ -4,7 +4,7 @@ import { parseArgs } from "node:util";
 
 import { z } from "zod";
 
-import { runSoak } from "@/test/soak/runSoak";
+import { runShards } from "@/test/soak/shards";
 import { LOGGER_KINDS } from "@/test/soak/schedule";
 
 const optionsSchema = z.object({
@@ -28,14 +28,17 @@ async function main() {
   const loggerKinds = logger ? [logger] : LOGGER_KINDS;
 
   console.log(`Seed ${seed}; loggers ${loggerKinds.join(", ")}`);
-  const { scheduleCount, failureReport } = await runSoak(
-    loggerKinds,
-    seed,
-    runs,
+  const results = await runShards(loggerKinds, seed, runs);
+  const scheduleCount = results.reduce(
+    (sum, result) => sum + result.scheduleCount,
+    0,
   );
-  if (failureReport) console.log(failureReport);
-  console.log(`${scheduleCount} schedules, ${failureReport ? 1 : 0} failed`);
-  process.exitCode = failureReport ? 1 : 0;
+  const failureReports = results.flatMap(
+    ({ failureReport }) => failureReport ?? [],
+  );
+  for (const failureReport of failureReports) console.log(failureReport);
+  console.log(`${scheduleCount} schedules, ${failureReports.length} failed`);
+  process.exitCode = failureReports.length > 0 ? 1 : 0;
 }
 
 main().catch((error) => {
