@@ -16,7 +16,7 @@ import { useLiveView } from "@/hooks/useLiveView";
 import { useLoggerLinks } from "@/hooks/useLoggerLinks";
 import type { ReadingScope } from "@/types/reading.types";
 import type { ScreenProps } from "@/types/routes.types";
-import { getLoggerName } from "@/utils/loggerName";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 import { joinMetadata } from "@/utils/valueFormat";
 
 export function LiveScreen({

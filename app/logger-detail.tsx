@@ -10,7 +10,7 @@ import { useFormExit } from "@/hooks/useFormExit";
 import { useLoggerDetail } from "@/hooks/useLoggerDetail";
 import type { Logger } from "@/types/logger.types";
 import type { ScreenProps } from "@/types/routes.types";
-import { getLoggerName } from "@/utils/loggerName";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 import { joinMetadata } from "@/utils/valueFormat";
 
 function formatSubtitle({ model, serial }: Logger): string {

@@ -1,8 +1,8 @@
 // Demo jobs. Their history is downloaded from simulated loggers through the real drivers.
 import { DAY_SECONDS, MINUTE_SECONDS } from "@/constants/time";
-import { findLoggerBySerial, updateLogger } from "@/database/loggers";
-import { moveLogger } from "@/database/placements";
-import { saveThresholds } from "@/database/thresholds";
+import { saveThresholds } from "@/database/alerts/thresholds";
+import { moveLogger } from "@/database/locations/placements";
+import { findLoggerBySerial, updateLogger } from "@/database/loggers/loggers";
 import { type Climate, createClimate } from "@/dev/simulator/climate";
 import {
   type OpenProfileModel,

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { getAcclimationSensors } from "@/database/acclimationSensors";
+import { getAcclimationSensors } from "@/database/locations/acclimationSensors";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import { getEpochSeconds } from "@/services/timers";
 import type { AcclimationSensors } from "@/types/acclimation.types";

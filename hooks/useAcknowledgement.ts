@@ -1,6 +1,9 @@
 import { DOUBLE_TAP_TIMEOUT_MS } from "@/constants/time";
 import { useServices } from "@/contexts/ServicesContext";
-import { acknowledgeAlert, acknowledgeAllAlerts } from "@/database/alertEvents";
+import {
+  acknowledgeAlert,
+  acknowledgeAllAlerts,
+} from "@/database/alerts/alertEvents";
 import { type Command, useCommand } from "@/hooks/useCommand";
 import { getEpochSeconds, sleep } from "@/services/timers";
 

@@ -9,8 +9,8 @@ import {
   type AlertKey,
   countUnacknowledgedAlerts,
   listAlerts,
-} from "@/database/alertEvents";
-import { findLocation } from "@/database/locations";
+} from "@/database/alerts/alertEvents";
+import { findLocation } from "@/database/locations/locations";
 import { useFocusedQueryOptions } from "@/hooks/useFocusedQueryOptions";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import type { AlertEvent, AlertFilter } from "@/types/alert.types";

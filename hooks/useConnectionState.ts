@@ -2,8 +2,8 @@ import { useStore } from "zustand";
 
 import { useServices } from "@/contexts/ServicesContext";
 import type { ConnectionState } from "@/types/logger.types";
+import { isRadioFailure } from "@/utils/live/radioFailure";
 import type { LoggerError } from "@/utils/loggerError";
-import { isRadioFailure } from "@/utils/radioFailure";
 
 export function useConnectionState(loggerId: string): ConnectionState {
   const { links } = useServices();

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { getLogger } from "@/database/loggers";
+import { getLogger } from "@/database/loggers/loggers";
 import { type Command, useCommand } from "@/hooks/useCommand";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import type { DownloadState } from "@/types/download.types";

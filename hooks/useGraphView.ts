@@ -1,7 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { getGraphView, type GraphView } from "@/database/graphView";
+import { getGraphView, type GraphView } from "@/database/history/graphView";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import { getEpochSeconds } from "@/services/timers";
 import type { TimeRange } from "@/types/common.types";

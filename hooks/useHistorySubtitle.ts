@@ -1,4 +1,4 @@
-import type { HistorySource } from "@/database/historySource";
+import type { HistorySource } from "@/database/history/historySource";
 import { useNow } from "@/hooks/useNow";
 import type { TimeRange } from "@/types/common.types";
 import { formatSelectedRange } from "@/utils/historyFilter";

@@ -4,7 +4,7 @@ import { useShallow } from "zustand/shallow";
 import { useServices } from "@/contexts/ServicesContext";
 import { useNow } from "@/hooks/useNow";
 import type { Sensor } from "@/types/location.types";
-import { applyLiveValue } from "@/utils/locationStatus";
+import { applyLiveValue } from "@/utils/locations/locationStatus";
 
 /** Each sensor with the newer of its live and stored value. Re-renders the caller on their live values. */
 export function useLiveSensors(storedSensors: Sensor[]): Sensor[] {

@@ -5,7 +5,7 @@ import {
   getLiveView,
   type LiveChannel,
   type LiveView,
-} from "@/database/liveView";
+} from "@/database/loggers/liveView";
 import { useIsConnected } from "@/hooks/useConnectionState";
 import { useLiveValue } from "@/hooks/useLiveValue";
 import { useNow } from "@/hooks/useNow";

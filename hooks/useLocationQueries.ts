@@ -3,14 +3,14 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import {
   type LinkedLoggers,
   listLinkedLoggers,
-} from "@/database/locationDeletion";
-import { findLocation } from "@/database/locations";
+} from "@/database/locations/locationDeletion";
+import { findLocation } from "@/database/locations/locations";
 import {
   findLocationDetail,
   getHomeSummary,
   type HomeSummary,
   type LocationDetail,
-} from "@/database/locationSummaries";
+} from "@/database/locations/locationSummaries";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import type { AlertEvent } from "@/types/alert.types";
 import type { Location } from "@/types/location.types";

@@ -1,6 +1,9 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { findLoggerDetail, type LoggerDetail } from "@/database/loggerDetail";
+import {
+  findLoggerDetail,
+  type LoggerDetail,
+} from "@/database/loggers/loggerDetail";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 
 export function useLoggerDetail(

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { LoggerDetail } from "@/database/loggerDetail";
+import type { LoggerDetail } from "@/database/loggers/loggerDetail";
 import {
   type ThresholdsForm,
   useThresholdsForm,
@@ -9,7 +9,7 @@ import {
   createScanEdits,
   type LoggerFields,
   resolveLoggerFields,
-} from "@/utils/loggerForm";
+} from "@/utils/loggers/loggerForm";
 import { validateTextField } from "@/utils/textFields";
 
 export interface LoggerForm {

@@ -4,7 +4,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import {
   appendNextPage,
   type ReadingListView,
-} from "@/database/readingListView";
+} from "@/database/history/readingListView";
 import { type Command, useCommand } from "@/hooks/useCommand";
 import type { SegmentReading } from "@/types/history.types";
 

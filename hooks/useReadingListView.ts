@@ -4,7 +4,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import {
   getReadingListView,
   type ReadingListView,
-} from "@/database/readingListView";
+} from "@/database/history/readingListView";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import { getEpochSeconds } from "@/services/timers";
 import type { HistoryFilter } from "@/types/routes.types";

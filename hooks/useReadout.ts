@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { findNearestReadings } from "@/database/readingLookups";
+import { findNearestReadings } from "@/database/readings/readingLookups";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import type { SeriesSegment } from "@/types/reading.types";

@@ -5,7 +5,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import {
   getReportBuilderView,
   type ReportBuilderView,
-} from "@/database/reportBuilderView";
+} from "@/database/reports/reportBuilderView";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import { getEpochSeconds } from "@/services/timers";
 import type { ReportSelection } from "@/types/report.types";

@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { findReport, listReports } from "@/database/reports";
+import { findReport, listReports } from "@/database/reports/reports";
 import { type Command, useCommand } from "@/hooks/useCommand";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import type { Report } from "@/types/report.types";

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { useStore } from "zustand";
 
 import { useServices } from "@/contexts/ServicesContext";
-import { findScannedLogger } from "@/database/scannedLoggers";
+import { findScannedLogger } from "@/database/loggers/scannedLoggers";
 import { useStoredQuery } from "@/hooks/useStoredQuery";
 import type { Logger } from "@/types/logger.types";
 import type { ScanResult, ScanState } from "@/types/scan.types";

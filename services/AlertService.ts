@@ -1,4 +1,4 @@
-import { findLocation } from "@/database/locations";
+import { findLocation } from "@/database/locations/locations";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { BreachNotice, ThresholdChange } from "@/types/alert.types";
 import {

@@ -1,9 +1,9 @@
 import {
   listClockReadings,
   pruneClockReadings,
-} from "@/database/clockReadings";
-import { saveHistoryBatch } from "@/database/historyBatches";
-import { getLogger, updateLogger } from "@/database/loggers";
+} from "@/database/downloads/clockReadings";
+import { saveHistoryBatch } from "@/database/downloads/historyBatches";
+import { getLogger, updateLogger } from "@/database/loggers/loggers";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { LinkService } from "@/services/LinkService";
 import { createThrottle, getEpochSeconds, sleep } from "@/services/timers";
@@ -14,7 +14,7 @@ import type {
   HistoryProgress,
   LoggerLink,
 } from "@/types/transport.types";
-import { addSummaries, EMPTY_SUMMARY } from "@/utils/downloadSummary";
+import { addSummaries, EMPTY_SUMMARY } from "@/utils/downloads/downloadSummary";
 import { CancelledError, throwIfAborted } from "@/utils/errors";
 import { LoggerError } from "@/utils/loggerError";
 

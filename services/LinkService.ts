@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { getLogger } from "@/database/loggers";
+import { getLogger } from "@/database/loggers/loggers";
 import { connectLogger } from "@/services/connectLogger";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import {

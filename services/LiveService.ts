@@ -2,17 +2,17 @@ import { createStore } from "zustand/vanilla";
 
 import { DEFAULT_INTERVAL_MINUTES } from "@/constants/intervals";
 import { MINUTE_SECONDS } from "@/constants/time";
-import { applyAlertRule } from "@/database/alertEvaluation";
-import { getLogger, listSeries, type Series } from "@/database/loggers";
-import { saveLiveReading } from "@/database/readingWrites";
-import { listSeriesSegments } from "@/database/seriesSegments";
+import { applyAlertRule } from "@/database/alerts/alertEvaluation";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
+import { getLogger, listSeries, type Series } from "@/database/loggers/loggers";
+import { saveLiveReading } from "@/database/readings/readingWrites";
 import type { AlertService } from "@/services/AlertService";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { LinkService } from "@/services/LinkService";
 import type { LiveValue } from "@/types/link.types";
 import type { TimedMeasurement } from "@/types/reading.types";
 import type { LoggerLink } from "@/types/transport.types";
-import { createLiveValue, TREND_VALUE_COUNT } from "@/utils/liveValue";
+import { createLiveValue, TREND_VALUE_COUNT } from "@/utils/live/liveValue";
 import { normalizeMeasurement } from "@/utils/readingIntake";
 
 type Dependencies = Pick<CoreDependencies, "database" | "reportError"> & {

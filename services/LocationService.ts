@@ -1,13 +1,13 @@
-import { realignAlerts } from "@/database/alertRealignment";
+import { realignAlerts } from "@/database/alerts/alertRealignment";
 import type { DatabaseHandle } from "@/database/connection";
-import { deleteLocationHistory } from "@/database/locationDeletion";
+import { deleteLocationHistory } from "@/database/locations/locationDeletion";
 import {
   deleteLocation,
   insertLocation,
   updateLocation,
-} from "@/database/locations";
-import { listLocationPlacements } from "@/database/placements";
-import { deleteLocationReports } from "@/database/reports";
+} from "@/database/locations/locations";
+import { listLocationPlacements } from "@/database/locations/placements";
+import { deleteLocationReports } from "@/database/reports/reports";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { DownloadService } from "@/services/DownloadService";
 import type { LinkService } from "@/services/LinkService";

@@ -1,14 +1,18 @@
-import { realignAlerts } from "@/database/alertRealignment";
+import { realignAlerts } from "@/database/alerts/alertRealignment";
+import { saveThresholds } from "@/database/alerts/thresholds";
 import type { DatabaseHandle } from "@/database/connection";
-import { deleteLogger, getLogger, updateLogger } from "@/database/loggers";
 import {
   deletePlacement,
   listLoggerPlacements,
   moveLogger,
   updateChannelLabel,
   updatePlacementSpan,
-} from "@/database/placements";
-import { saveThresholds } from "@/database/thresholds";
+} from "@/database/locations/placements";
+import {
+  deleteLogger,
+  getLogger,
+  updateLogger,
+} from "@/database/loggers/loggers";
 import type { AlertService } from "@/services/AlertService";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import type { DownloadService } from "@/services/DownloadService";
@@ -20,8 +24,8 @@ import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import type { Placement } from "@/types/location.types";
 import type { Channel } from "@/types/reading.types";
 import { AppError, CancelledError, getUserMessage } from "@/utils/errors";
-import { createIntervalUpdate } from "@/utils/loggerMemory";
-import { isOpenPlacement } from "@/utils/placementRules";
+import { isOpenPlacement } from "@/utils/locations/placementRules";
+import { createIntervalUpdate } from "@/utils/loggers/loggerMemory";
 import { parseTextField } from "@/utils/textFields";
 
 type Dependencies = Pick<CoreDependencies, "database" | "clock"> & {

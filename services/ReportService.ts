@@ -1,7 +1,11 @@
 import { Mutex } from "async-mutex";
 
 import { REPORTS_DIRECTORY } from "@/constants/directories";
-import { deleteReport, insertReport, listReports } from "@/database/reports";
+import {
+  deleteReport,
+  insertReport,
+  listReports,
+} from "@/database/reports/reports";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import {
   type ReportFileDependencies,

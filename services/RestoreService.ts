@@ -1,11 +1,11 @@
 import { Mutex } from "async-mutex";
 
-import { getDataSummary } from "@/database/backupReads";
-import type { DatabaseHandle } from "@/database/connection";
+import { getDataSummary } from "@/database/backup/backupReads";
 import {
   deleteAllRowsInChunks,
   truncateWriteAheadLog,
-} from "@/database/restoreWrites";
+} from "@/database/backup/restoreWrites";
+import type { DatabaseHandle } from "@/database/connection";
 import { ArchiveReader } from "@/services/backup/ArchiveReader";
 import {
   createCheckpoint,

@@ -1,10 +1,10 @@
-import { insertClockReading } from "@/database/clockReadings";
+import { insertClockReading } from "@/database/downloads/clockReadings";
 import {
   findLoggerBySerial,
   getLogger,
   insertLogger,
   updateLogger,
-} from "@/database/loggers";
+} from "@/database/loggers/loggers";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import { getEpochSeconds } from "@/services/timers";
 import type { Logger, LoggerModel } from "@/types/logger.types";

@@ -1,6 +1,6 @@
 import type { LocationSummary } from "@/types/location.types";
 import type { Logger } from "@/types/logger.types";
-import { getLoggerName } from "@/utils/loggerName";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 
 const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
 // iOS types a curly apostrophe where Android types a straight one.

@@ -12,8 +12,8 @@ import { useDownloadState } from "@/hooks/useDownloads";
 import type { DownloadState } from "@/types/download.types";
 import type { Logger } from "@/types/logger.types";
 import type { HistoryProgress } from "@/types/transport.types";
-import { formatProgress } from "@/utils/downloadText";
-import { getLoggerName } from "@/utils/loggerName";
+import { formatProgress } from "@/utils/downloads/downloadText";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 
 const PILLS: Partial<
   Record<DownloadState["status"], { label: string; tone: Tone }>

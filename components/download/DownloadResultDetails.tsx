@@ -17,7 +17,7 @@ import {
   formatSavedCount,
   listSummaryNotes,
   type SummaryNote,
-} from "@/utils/downloadText";
+} from "@/utils/downloads/downloadText";
 import { formatDateRange } from "@/utils/timeFormat";
 
 const NOTE_APPEARANCES: Record<

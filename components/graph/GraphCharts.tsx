@@ -9,7 +9,7 @@ import { StatisticsTable } from "@/components/graph/StatisticsTable";
 import { AppText } from "@/components/shared/AppText";
 import { Card } from "@/components/shared/Card";
 import { SectionTitle } from "@/components/shared/SectionTitle";
-import type { GraphPlot } from "@/database/graphView";
+import type { GraphPlot } from "@/database/history/graphView";
 import type { QuantityChart } from "@/types/chart.types";
 
 function isEstimate({ quantity }: QuantityChart): boolean {

@@ -9,7 +9,7 @@ import {
 } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
-import type { GraphPlot } from "@/database/graphView";
+import type { GraphPlot } from "@/database/history/graphView";
 import { useReadout } from "@/hooks/useReadout";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import type { SeriesSegment } from "@/types/reading.types";

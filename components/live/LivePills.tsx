@@ -6,7 +6,7 @@ import type {
   NormalizedMeasurement,
   SeriesLimits,
 } from "@/types/reading.types";
-import { isWithinLimits, listBreachLabels } from "@/utils/liveStatus";
+import { isWithinLimits, listBreachLabels } from "@/utils/live/liveStatus";
 
 interface LivePillsProps {
   measurement: NormalizedMeasurement;

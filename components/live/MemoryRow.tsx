@@ -9,7 +9,7 @@ import {
   estimateMemoryUsedPct,
   formatMemoryDuration,
   listLoggerWarnings,
-} from "@/utils/loggerMemory";
+} from "@/utils/loggers/loggerMemory";
 
 interface MemoryRowProps {
   logger: Logger;

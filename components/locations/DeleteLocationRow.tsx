@@ -5,11 +5,11 @@ import { View } from "react-native";
 import { DestructiveRow } from "@/components/shared/DestructiveRow";
 import { OptionRow } from "@/components/shared/OptionRow";
 import { useServices } from "@/contexts/ServicesContext";
-import type { LinkedLoggers } from "@/database/locationDeletion";
+import type { LinkedLoggers } from "@/database/locations/locationDeletion";
 import { useCommand } from "@/hooks/useCommand";
 import type { LoggerDisposal } from "@/services/LocationService";
 import type { Location } from "@/types/location.types";
-import { getLoggerName } from "@/utils/loggerName";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 
 function describeRemoval({
   exclusiveLoggers,

@@ -11,8 +11,8 @@ import { useNow } from "@/hooks/useNow";
 import { usePreference } from "@/hooks/usePreference";
 import type { Sensor, SubfloorMaterial } from "@/types/location.types";
 import type { Quantity } from "@/types/reading.types";
-import { hasRecentReading } from "@/utils/locationStatus";
-import { hasWoodMoisture } from "@/utils/subfloor";
+import { hasRecentReading } from "@/utils/locations/locationStatus";
+import { hasWoodMoisture } from "@/utils/locations/subfloor";
 import { formatValue, joinMetadata } from "@/utils/valueFormat";
 import { getQuantityValue } from "@/utils/woodMoisture";
 

@@ -23,7 +23,7 @@ import {
   getSharedReadingTime,
   type LocationStatus,
   selectCardSensors,
-} from "@/utils/locationStatus";
+} from "@/utils/locations/locationStatus";
 import { formatAge } from "@/utils/timeFormat";
 import { formatCount, joinMetadata } from "@/utils/valueFormat";
 

@@ -23,12 +23,12 @@ import { EmptyState } from "@/components/shared/EmptyState";
 import { ScrollBody } from "@/components/shared/Screen";
 import { SectionTitle } from "@/components/shared/SectionTitle";
 import { TextButton } from "@/components/shared/TextButton";
-import type { LocationDetail } from "@/database/locationSummaries";
+import type { LocationDetail } from "@/database/locations/locationSummaries";
 import { useLoggerLinks } from "@/hooks/useLoggerLinks";
 import { useNow } from "@/hooks/useNow";
 import type { Sensor } from "@/types/location.types";
 import type { ReadingScope } from "@/types/reading.types";
-import { getDefaultRange } from "@/utils/locationStatus";
+import { getDefaultRange } from "@/utils/locations/locationStatus";
 
 function HistoryTiles({
   scope,

@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { LOGGER_ICONS } from "@/components/loggers/loggerIcons";
 import { RowCard } from "@/components/shared/RowCard";
 import { SectionTitle } from "@/components/shared/SectionTitle";
-import type { PlacedLogger } from "@/database/placements";
+import type { PlacedLogger } from "@/database/locations/placements";
 import { useNow } from "@/hooks/useNow";
-import { getLoggerName } from "@/utils/loggerName";
-import { formatPlacementSpan } from "@/utils/placementRules";
+import { formatPlacementSpan } from "@/utils/locations/placementRules";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 
 export function PastLoggers({
   pastLoggers,

@@ -12,7 +12,7 @@ import { usePreference } from "@/hooks/usePreference";
 import type { EpochSeconds } from "@/types/common.types";
 import type { Sensor } from "@/types/location.types";
 import { appendBreachMark } from "@/utils/breachMark";
-import { getSensorBreach } from "@/utils/locationStatus";
+import { getSensorBreach } from "@/utils/locations/locationStatus";
 import { formatNumber } from "@/utils/valueFormat";
 
 const QUALITY_LABELS = { suspect: "Suspect RH", errorCode: "Sensor error" };

@@ -4,7 +4,10 @@ import type { Sensor } from "@/types/location.types";
 import type { TempUnit } from "@/types/preferences.types";
 import type { Metric } from "@/types/reading.types";
 import { appendBreachMark } from "@/utils/breachMark";
-import { getSensorBreach, hasRecentReading } from "@/utils/locationStatus";
+import {
+  getSensorBreach,
+  hasRecentReading,
+} from "@/utils/locations/locationStatus";
 import { formatValue } from "@/utils/valueFormat";
 
 export function formatSensorValue(

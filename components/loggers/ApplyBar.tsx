@@ -9,7 +9,7 @@ import { MoveLoggerSheet } from "@/components/loggers/MoveLoggerSheet";
 import { ActionBar } from "@/components/shared/ActionBar";
 import { Button } from "@/components/shared/Button";
 import { Sheet } from "@/components/shared/Sheet";
-import type { LoggerDetail } from "@/database/loggerDetail";
+import type { LoggerDetail } from "@/database/loggers/loggerDetail";
 import { useApplyLoggerForm } from "@/hooks/useApplyLoggerForm";
 import type { LoggerForm } from "@/hooks/useLoggerForm";
 

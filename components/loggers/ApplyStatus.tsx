@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { Banner } from "@/components/shared/Banner";
 import { useServices } from "@/contexts/ServicesContext";
 import type { EpochSeconds } from "@/types/common.types";
-import { formatProgress } from "@/utils/downloadText";
+import { formatProgress } from "@/utils/downloads/downloadText";
 import { formatTime } from "@/utils/timeFormat";
 
 function DockedBanner(props: ComponentProps<typeof Banner>): ReactNode {

@@ -5,10 +5,10 @@ import { AppText } from "@/components/shared/AppText";
 import { Banner } from "@/components/shared/Banner";
 import { DestructiveRow } from "@/components/shared/DestructiveRow";
 import { useServices } from "@/contexts/ServicesContext";
-import type { LoggerDetail } from "@/database/loggerDetail";
+import type { LoggerDetail } from "@/database/loggers/loggerDetail";
 import { useCommand } from "@/hooks/useCommand";
-import { getLoggerName } from "@/utils/loggerName";
-import { describeHistoryLoss } from "@/utils/placementRules";
+import { describeHistoryLoss } from "@/utils/locations/placementRules";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 
 interface ForgetLoggerRowProps {
   detail: LoggerDetail;

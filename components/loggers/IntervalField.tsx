@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { SelectField } from "@/components/shared/SelectField";
 import { useNow } from "@/hooks/useNow";
 import type { Logger } from "@/types/logger.types";
-import { describeMemory } from "@/utils/loggerMemory";
+import { describeMemory } from "@/utils/loggers/loggerMemory";
 import { formatInterval } from "@/utils/timeFormat";
 
 interface IntervalFieldProps {

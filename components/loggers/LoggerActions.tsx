@@ -10,7 +10,7 @@ import { RowCard } from "@/components/shared/RowCard";
 import { useNow } from "@/hooks/useNow";
 import type { Logger } from "@/types/logger.types";
 import type { ReadingScope } from "@/types/reading.types";
-import { estimatePendingCount } from "@/utils/loggerMemory";
+import { estimatePendingCount } from "@/utils/loggers/loggerMemory";
 import { formatDateTime } from "@/utils/timeFormat";
 import { formatCount, joinMetadata } from "@/utils/valueFormat";
 

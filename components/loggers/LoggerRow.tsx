@@ -6,7 +6,7 @@ import { LoggerWarningLines } from "@/components/loggers/LoggerWarningLines";
 import { RowCard } from "@/components/shared/RowCard";
 import { LOGGER_MODELS } from "@/constants/loggerModels";
 import type { Logger } from "@/types/logger.types";
-import { getLoggerName } from "@/utils/loggerName";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 import { joinMetadata } from "@/utils/valueFormat";
 
 export function LoggerRow({ logger }: { logger: Logger }): ReactNode {

@@ -7,7 +7,7 @@ import { ChoiceField } from "@/components/shared/ChoiceField";
 import { SelectField } from "@/components/shared/SelectField";
 import { TextField } from "@/components/shared/TextField";
 import { CHANNEL_LABELS, CHANNELS } from "@/constants/channels";
-import type { LoggerDetail } from "@/database/loggerDetail";
+import type { LoggerDetail } from "@/database/loggers/loggerDetail";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { LoggerForm } from "@/hooks/useLoggerForm";
 

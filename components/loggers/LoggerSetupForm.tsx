@@ -10,7 +10,7 @@ import { PlacementHistory } from "@/components/loggers/PlacementHistory";
 import { RadioBanner } from "@/components/loggers/RadioBanner";
 import { ScrollBody } from "@/components/shared/Screen";
 import { UnsavedChangesGuard } from "@/components/shared/UnsavedChangesGuard";
-import type { LoggerDetail } from "@/database/loggerDetail";
+import type { LoggerDetail } from "@/database/loggers/loggerDetail";
 import { useLoggerForm } from "@/hooks/useLoggerForm";
 import { useLoggerLinks } from "@/hooks/useLoggerLinks";
 

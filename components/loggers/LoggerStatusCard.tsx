@@ -13,7 +13,7 @@ import {
   describeMemory,
   estimateMemoryUsedPct,
   listLoggerWarnings,
-} from "@/utils/loggerMemory";
+} from "@/utils/loggers/loggerMemory";
 import { formatAge } from "@/utils/timeFormat";
 import { MISSING_VALUE_TEXT } from "@/utils/valueFormat";
 

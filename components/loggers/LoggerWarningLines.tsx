@@ -6,8 +6,8 @@ import { AppText } from "@/components/shared/AppText";
 import { Icon } from "@/components/shared/Icon";
 import { useNow } from "@/hooks/useNow";
 import type { Logger } from "@/types/logger.types";
-import { listLoggerWarnings } from "@/utils/loggerMemory";
-import { getLoggerName } from "@/utils/loggerName";
+import { listLoggerWarnings } from "@/utils/loggers/loggerMemory";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 import { joinMetadata } from "@/utils/valueFormat";
 
 /** One line for each warning, which names its logger when there are several. */

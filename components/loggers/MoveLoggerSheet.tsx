@@ -13,7 +13,7 @@ import {
   getEarliestMoveTime,
   isOpenPlacement,
   validateMoveTime,
-} from "@/utils/placementRules";
+} from "@/utils/locations/placementRules";
 
 type MoveTimeChoice = "now" | "typed" | "earliest";
 

@@ -12,7 +12,10 @@ import { useCommand } from "@/hooks/useCommand";
 import { useNow } from "@/hooks/useNow";
 import type { TimeRange } from "@/types/common.types";
 import type { NamedPlacement } from "@/types/location.types";
-import { formatPlacementSpan, isOpenPlacement } from "@/utils/placementRules";
+import {
+  formatPlacementSpan,
+  isOpenPlacement,
+} from "@/utils/locations/placementRules";
 
 interface PlacementRowProps {
   placement: NamedPlacement;

@@ -10,7 +10,10 @@ import { MIN_TIME } from "@/constants/time";
 import { useNow } from "@/hooks/useNow";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import type { NamedPlacement } from "@/types/location.types";
-import { isOpenPlacement, validatePlacementSpan } from "@/utils/placementRules";
+import {
+  isOpenPlacement,
+  validatePlacementSpan,
+} from "@/utils/locations/placementRules";
 
 function DeletePlacementButton({ onPress }: { onPress(): void }): ReactNode {
   const closeSheet = useCloseSheet();

@@ -7,7 +7,7 @@ import { Calendar } from "@/components/shared/Calendar";
 import { PickerField } from "@/components/shared/PickerField";
 import { TextField } from "@/components/shared/TextField";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
-import { snapToBoundary } from "@/utils/placementRules";
+import { snapToBoundary } from "@/utils/locations/placementRules";
 import { formatDate, formatTime } from "@/utils/timeFormat";
 import { parseTimeOfDay } from "@/utils/timeInput";
 

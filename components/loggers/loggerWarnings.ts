@@ -3,7 +3,7 @@ import BatteryLow from "lucide-react-native/icons/battery-low";
 import CirclePause from "lucide-react-native/icons/circle-pause";
 import Database from "lucide-react-native/icons/database";
 
-import type { LoggerWarning } from "@/utils/loggerMemory";
+import type { LoggerWarning } from "@/utils/loggers/loggerMemory";
 
 interface WarningAppearance {
   icon: LucideIcon;

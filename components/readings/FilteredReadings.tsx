@@ -6,7 +6,7 @@ import { LoggerFilter } from "@/components/readings/LoggerFilter";
 import { NoReadingsState } from "@/components/readings/NoReadingsState";
 import { ReadingList } from "@/components/readings/ReadingList";
 import { AppText } from "@/components/shared/AppText";
-import type { ReadingListView } from "@/database/readingListView";
+import type { ReadingListView } from "@/database/history/readingListView";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { HistoryFilter } from "@/types/routes.types";
 import { formatCount } from "@/utils/valueFormat";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { Button, type ButtonProps } from "@/components/shared/Button";
 import { EmptyState } from "@/components/shared/EmptyState";
-import type { HistorySource } from "@/database/historySource";
+import type { HistorySource } from "@/database/history/historySource";
 import type { HistoryFilter } from "@/types/routes.types";
 
 interface NoReadingsStateProps {

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { ReadingColumns, ReadingRow } from "@/components/readings/ReadingRow";
 import { AppText } from "@/components/shared/AppText";
 import { Banner } from "@/components/shared/Banner";
-import type { ReadingListView } from "@/database/readingListView";
+import type { ReadingListView } from "@/database/history/readingListView";
 import { usePagedReadings } from "@/hooks/usePagedReadings";
 import type { SegmentReading } from "@/types/history.types";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { ChannelToggles } from "@/components/readings/ChannelToggles";
 import { MultiSelectField } from "@/components/shared/MultiSelectField";
-import type { ReportBuilderView } from "@/database/reportBuilderView";
+import type { ReportBuilderView } from "@/database/reports/reportBuilderView";
 import type { ChangeSelection } from "@/hooks/useReportSelection";
 import { UNPLACED_SECTION_NAME } from "@/utils/report/reportNames";
 

@@ -15,7 +15,7 @@ import { MINUTE_SECONDS } from "@/constants/time";
 import { useNow } from "@/hooks/useNow";
 import { useStoredLogger } from "@/hooks/useScan";
 import type { ScanResult } from "@/types/scan.types";
-import { getLoggerName } from "@/utils/loggerName";
+import { getLoggerName } from "@/utils/loggers/loggerName";
 import { formatAge } from "@/utils/timeFormat";
 import { joinMetadata } from "@/utils/valueFormat";
 

@@ -29,7 +29,7 @@ export const readings = sqliteTable(
   ],
 );
 
-/** Summaries of the readings in fixed UTC buckets. database/rollupRows.ts defines the encoding. */
+/** Summaries of the readings in fixed UTC buckets. database/readings/rollupRows.ts defines the encoding. */
 export const readingRollups = sqliteTable(
   "reading_rollups",
   {

@@ -3,16 +3,16 @@ import {
   getReadingChunk,
   getTableChunk,
   listSeriesIds,
-} from "@/database/backupReads";
+} from "@/database/backup/backupReads";
 import {
   BACKUP_TABLES,
   type BackupRow,
   type BackupTable,
-} from "@/database/backupTables";
+} from "@/database/backup/backupTables";
+import { findInconsistency } from "@/database/backup/consistency";
 import type { DatabaseHandle } from "@/database/connection";
-import { findInconsistency } from "@/database/consistency";
-import type { ReadingRow } from "@/database/readingRows";
-import { listReports } from "@/database/reports";
+import type { ReadingRow } from "@/database/readings/readingRows";
+import { listReports } from "@/database/reports/reports";
 import type { ArchiveWriter } from "@/services/backup/ArchiveWriter";
 import type { Checkpoint } from "@/services/backup/checkpoint";
 import { encodeDeltaRows } from "@/services/backup/records";

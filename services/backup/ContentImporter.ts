@@ -1,10 +1,16 @@
-import { getDataSummary } from "@/database/backupReads";
-import { BACKUP_TABLES, type BackupTable } from "@/database/backupTables";
+import { getDataSummary } from "@/database/backup/backupReads";
+import {
+  BACKUP_TABLES,
+  type BackupTable,
+} from "@/database/backup/backupTables";
+import { findInconsistency } from "@/database/backup/consistency";
+import {
+  insertBackupRows,
+  isConstraintError,
+} from "@/database/backup/restoreWrites";
 import type { DatabaseHandle } from "@/database/connection";
-import { findInconsistency } from "@/database/consistency";
-import { restoreReadingRows } from "@/database/readingWrites";
-import { insertReport } from "@/database/reports";
-import { insertBackupRows, isConstraintError } from "@/database/restoreWrites";
+import { restoreReadingRows } from "@/database/readings/readingWrites";
+import { insertReport } from "@/database/reports/reports";
 import type { ArchiveReader } from "@/services/backup/ArchiveReader";
 import type { Checkpoint } from "@/services/backup/checkpoint";
 import {

@@ -2,8 +2,8 @@
 import { z } from "zod/v3";
 
 import { MAX_TIME, MIN_TIME } from "@/constants/time";
-import { reportRowSchema, timeSchema } from "@/database/backupTables";
-import type { ReadingRow } from "@/database/readingRows";
+import { reportRowSchema, timeSchema } from "@/database/backup/backupTables";
+import type { ReadingRow } from "@/database/readings/readingRows";
 import { BackupFileError } from "@/utils/backup/backupFileError";
 
 const MAX_RH_HUNDREDTHS = 10_000;

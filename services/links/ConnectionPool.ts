@@ -10,7 +10,7 @@ import {
   MAX_LINK_COUNT,
   rotateHolds,
   selectLoggerIds,
-} from "@/utils/linkSelection";
+} from "@/utils/live/linkSelection";
 
 /** How long a released link stays open, so that the next screen need not reconnect. */
 export const LINGER_MS = 10_000;

@@ -2,7 +2,7 @@
 import {
   type ReadingColumns,
   unpackAttributes,
-} from "@/database/readingColumns";
+} from "@/database/readings/readingColumns";
 import type { TempUnit } from "@/types/preferences.types";
 import type { Metric } from "@/types/reading.types";
 import { formatRowEnd, formatValueCell } from "@/utils/report/csvFormat";

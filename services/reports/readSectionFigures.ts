@@ -1,12 +1,12 @@
 import { QUANTITIES_IN_DISPLAY_ORDER } from "@/constants/quantities";
 import { DAY_SECONDS } from "@/constants/time";
 import type { Database, DatabaseWork } from "@/database/Database";
-import { getQuantityCharts } from "@/database/quantityCharts";
-import { getReadingExtent } from "@/database/readingLookups";
+import { getQuantityCharts } from "@/database/history/quantityCharts";
+import { getReadingExtent } from "@/database/readings/readingLookups";
 import {
   findSectionAcclimation,
   getSensorFigures,
-} from "@/database/reportFigures";
+} from "@/database/reports/reportFigures";
 import type { TimeRange } from "@/types/common.types";
 import type { CalendarUnit } from "@/types/history.types";
 import type {

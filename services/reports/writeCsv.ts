@@ -2,8 +2,8 @@ import {
   getReadingColumns,
   type ReadingColumns,
   type ReadingCursor,
-} from "@/database/readingColumns";
-import { clipToSegment } from "@/database/readingRows";
+} from "@/database/readings/readingColumns";
+import { clipToSegment } from "@/database/readings/readingRows";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import { createCsvRowFormatter } from "@/services/reports/csvRows";
 import type { JobOptions } from "@/types/job.types";

@@ -1,4 +1,4 @@
-import { getReportSource } from "@/database/reportSource";
+import { getReportSource } from "@/database/reports/reportSource";
 import type { CoreDependencies } from "@/services/CoreDependencies";
 import { getFileSize } from "@/services/getFileSize";
 import { readSectionFigures } from "@/services/reports/readSectionFigures";

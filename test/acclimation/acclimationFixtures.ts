@@ -1,5 +1,5 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { getAcclimationSensors } from "@/database/acclimationSensors";
+import { getAcclimationSensors } from "@/database/locations/acclimationSensors";
 import {
   createReadings,
   repeatValue,

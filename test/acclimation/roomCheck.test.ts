@@ -1,4 +1,4 @@
-import { saveThresholds } from "@/database/thresholds";
+import { saveThresholds } from "@/database/alerts/thresholds";
 import {
   assessAtDay,
   createDays,

@@ -1,17 +1,20 @@
 // One ambient logger on real SQLite, with readings saved as the live and download services save them.
 import { MIN_TIME } from "@/constants/time";
-import { applyAlertRule } from "@/database/alertEvaluation";
-import { acknowledgeAllAlerts, listAlerts } from "@/database/alertEvents";
-import { realignAlerts } from "@/database/alertRealignment";
-import { listBreaches } from "@/database/breaches";
+import { applyAlertRule } from "@/database/alerts/alertEvaluation";
+import {
+  acknowledgeAllAlerts,
+  listAlerts,
+} from "@/database/alerts/alertEvents";
+import { realignAlerts } from "@/database/alerts/alertRealignment";
+import { listBreaches } from "@/database/alerts/breaches";
+import { saveThresholds } from "@/database/alerts/thresholds";
 import { Database } from "@/database/Database";
-import { moveLogger } from "@/database/placements";
+import { moveLogger } from "@/database/locations/placements";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
 import {
   saveDownloadedReadings,
   saveLiveReading,
-} from "@/database/readingWrites";
-import { listSeriesSegments } from "@/database/seriesSegments";
-import { saveThresholds } from "@/database/thresholds";
+} from "@/database/readings/readingWrites";
 import { parseTime, seedLogger } from "@/test/support/databaseFixtures";
 import { openSqlJsConnection } from "@/test/support/sqlJsConnection";
 import type { BreachNotice, Threshold } from "@/types/alert.types";

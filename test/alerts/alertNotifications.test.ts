@@ -1,4 +1,4 @@
-import { listAlerts } from "@/database/alertEvents";
+import { listAlerts } from "@/database/alerts/alertEvents";
 import { createTestServices, type TestApp } from "@/test/support/testServices";
 import type { ThresholdChange } from "@/types/alert.types";
 

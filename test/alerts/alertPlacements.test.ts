@@ -1,14 +1,14 @@
 import {
   countUnacknowledgedAlerts,
   listOpenAlerts,
-} from "@/database/alertEvents";
-import { realignAlerts } from "@/database/alertRealignment";
-import { updateLogger } from "@/database/loggers";
+} from "@/database/alerts/alertEvents";
+import { realignAlerts } from "@/database/alerts/alertRealignment";
 import {
   listLoggerPlacements,
   updateChannelLabel,
   updatePlacementSpan,
-} from "@/database/placements";
+} from "@/database/locations/placements";
+import { updateLogger } from "@/database/loggers/loggers";
 import { createAlertFixture, getTime } from "@/test/alerts/alertFixture";
 import { seedLocation } from "@/test/support/databaseFixtures";
 

@@ -5,7 +5,7 @@ import {
   deleteAlertEvents,
   listAlerts,
   listOpenAlerts,
-} from "@/database/alertEvents";
+} from "@/database/alerts/alertEvents";
 import { createAlertFixture, getTime } from "@/test/alerts/alertFixture";
 import { seedLocation } from "@/test/support/databaseFixtures";
 import type { AlertEvent } from "@/types/alert.types";

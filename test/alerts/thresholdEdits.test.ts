@@ -1,5 +1,5 @@
-import { listSeriesSegments } from "@/database/seriesSegments";
-import { listThresholds } from "@/database/thresholds";
+import { listThresholds } from "@/database/alerts/thresholds";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
 import { createAlertFixture, getTime } from "@/test/alerts/alertFixture";
 
 const EDIT_TIME = getTime("10:10");

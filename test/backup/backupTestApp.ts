@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import { listReports } from "@/database/reports";
+import { listReports } from "@/database/reports/reports";
 import { createTestServices, type TestApp } from "@/test/support/testServices";
 import type { JobOptions } from "@/types/job.types";
 

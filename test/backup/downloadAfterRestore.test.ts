@@ -1,5 +1,6 @@
 // The old phone keeps using the logger after the backup, so the new phone knows neither its newest records nor its clock.
-import { listSeries } from "@/database/loggers";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
+import { listSeries } from "@/database/loggers/loggers";
 import {
   SIMULATED_LOGGER_FACTORIES,
   type SimulatedLoggerKind,
@@ -7,7 +8,6 @@ import {
 import { createBackup, restoreBackup } from "@/test/backup/backupTestApp";
 import { listStoredReadings } from "@/test/support/storedReadings";
 import { createTestServices } from "@/test/support/testServices";
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/clock";
 
 const DAY_MS = 86_400_000;
 const KINDS = Object.keys(SIMULATED_LOGGER_FACTORIES) as SimulatedLoggerKind[];

@@ -3,16 +3,20 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { ALL_TIME } from "@/constants/time";
-import { listAlerts } from "@/database/alertEvents";
+import { listAlerts } from "@/database/alerts/alertEvents";
+import { listThresholds } from "@/database/alerts/thresholds";
+import type { DatabaseHandle } from "@/database/connection";
 import { Database } from "@/database/Database";
-import { listLocations } from "@/database/locations";
-import { findLoggerBySerial } from "@/database/loggers";
-import { listClockCorrections, listRecordLosses } from "@/database/provenance";
-import { summarizeReadings } from "@/database/readingSummaries";
-import { listReports } from "@/database/reports";
+import {
+  listClockCorrections,
+  listRecordLosses,
+} from "@/database/downloads/provenance";
+import { listLocations } from "@/database/locations/locations";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
+import { findLoggerBySerial } from "@/database/loggers/loggers";
+import { summarizeReadings } from "@/database/readings/readingSummaries";
+import { listReports } from "@/database/reports/reports";
 import { forgottenLoggers } from "@/database/schema";
-import { listSeriesSegments } from "@/database/seriesSegments";
-import { listThresholds } from "@/database/thresholds";
 import { restoreOnNewPhone } from "@/test/backup/backupTestApp";
 import {
   BACKUP_FIXTURE_NAME,
@@ -22,7 +26,6 @@ import {
 import { parseTime } from "@/test/support/databaseFixtures";
 import { openSqlJsConnection } from "@/test/support/sqlJsConnection";
 import { listStoredReadings } from "@/test/support/storedReadings";
-import type { DatabaseHandle } from "@/database/connection";
 
 const fileNames = readdirSync(FIXTURES_DIRECTORY);
 const backupNames = fileNames.filter((name) => name.endsWith(".stillgrain"));

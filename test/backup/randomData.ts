@@ -2,10 +2,10 @@
 import fc from "fast-check";
 
 import { LOGGER_MODELS } from "@/constants/loggerModels";
-import { applyAlertRule } from "@/database/alertEvaluation";
-import { saveHistoryBatch } from "@/database/historyBatches";
-import { saveLiveReading } from "@/database/readingWrites";
-import { listSeriesSegments } from "@/database/seriesSegments";
+import { applyAlertRule } from "@/database/alerts/alertEvaluation";
+import { saveHistoryBatch } from "@/database/downloads/historyBatches";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
+import { saveLiveReading } from "@/database/readings/readingWrites";
 import { getEpochSeconds } from "@/services/timers";
 import { createSampleApp } from "@/test/backup/sampleData";
 import { seedLocation, seedLogger } from "@/test/support/databaseFixtures";

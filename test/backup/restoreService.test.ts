@@ -1,4 +1,4 @@
-import { saveDownloadedReadings } from "@/database/readingWrites";
+import { saveDownloadedReadings } from "@/database/readings/readingWrites";
 import { getEpochSeconds } from "@/services/timers";
 import {
   createBackup,

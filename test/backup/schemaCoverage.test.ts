@@ -1,8 +1,8 @@
 // Fails when the schema gains a table or a column that is neither backed up nor listed here with a reason.
 import { getTableColumns, getTableName } from "drizzle-orm";
 
-import { BACKUP_TABLES, reportRowSchema } from "@/database/backupTables";
-import { READING_COLUMNS } from "@/database/readingRows";
+import { BACKUP_TABLES, reportRowSchema } from "@/database/backup/backupTables";
+import { READING_COLUMNS } from "@/database/readings/readingRows";
 import * as tables from "@/database/schema";
 import { dumpTables } from "@/test/backup/backupTestApp";
 import { createSampleApp } from "@/test/backup/sampleData";

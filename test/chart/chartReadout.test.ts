@@ -1,5 +1,5 @@
 import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
-import { findNearestReadings } from "@/database/readingLookups";
+import { findNearestReadings } from "@/database/readings/readingLookups";
 import {
   createReadings,
   getReadingTime,

@@ -1,5 +1,5 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { getGraphView } from "@/database/graphView";
+import { getGraphView } from "@/database/history/graphView";
 import {
   countSubpaths,
   createGeometry,

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { listSeries } from "@/database/loggers";
+import { listSeries } from "@/database/loggers/loggers";
 import { decodeHistoryCapture } from "@/dev/replay/captureDecoders";
 import { getEpochSeconds } from "@/services/timers";
 import { CAPTURE_PLAYERS } from "@/test/conformance/capturePlayers";

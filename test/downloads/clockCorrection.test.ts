@@ -1,6 +1,6 @@
 import { ALL_TIME, DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { listClockReadings } from "@/database/clockReadings";
-import { listClockCorrections } from "@/database/provenance";
+import { listClockReadings } from "@/database/downloads/clockReadings";
+import { listClockCorrections } from "@/database/downloads/provenance";
 import { createDownloadFixture } from "@/test/downloads/downloadFixture";
 import { parseTime } from "@/test/support/databaseFixtures";
 import { injectSqlFaults } from "@/test/support/sqlFaults";

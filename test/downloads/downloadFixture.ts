@@ -1,6 +1,6 @@
 import { ALL_TIME } from "@/constants/time";
-import { getLogger, listSeries } from "@/database/loggers";
-import { scanReadings } from "@/database/readingRows";
+import { getLogger, listSeries } from "@/database/loggers/loggers";
+import { scanReadings } from "@/database/readings/readingRows";
 import {
   type OpenProfileModel,
   SimulatedOpenLogger,

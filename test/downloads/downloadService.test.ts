@@ -1,5 +1,5 @@
+import { saveThresholds } from "@/database/alerts/thresholds";
 import { createDownloadFixture } from "@/test/downloads/downloadFixture";
-import { saveThresholds } from "@/database/thresholds";
 import { injectSqlFaults } from "@/test/support/sqlFaults";
 import { TEST_START_TIME } from "@/test/support/testPorts";
 import { createTestServices, type TestApp } from "@/test/support/testServices";

@@ -1,8 +1,8 @@
 import { ALL_TIME } from "@/constants/time";
-import { listRecordLosses } from "@/database/provenance";
-import { getSegmentPlots } from "@/database/readingPlots";
+import { listRecordLosses } from "@/database/downloads/provenance";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
+import { getSegmentPlots } from "@/database/readings/readingPlots";
 import { loggers } from "@/database/schema";
-import { listSeriesSegments } from "@/database/seriesSegments";
 import { createDownloadFixture } from "@/test/downloads/downloadFixture";
 import { TEST_START_TIME } from "@/test/support/testPorts";
 

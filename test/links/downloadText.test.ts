@@ -1,6 +1,9 @@
 import { parseTime } from "@/test/support/databaseFixtures";
 import type { DownloadSummary } from "@/types/download.types";
-import { formatProgress, listSummaryNotes } from "@/utils/downloadText";
+import {
+  formatProgress,
+  listSummaryNotes,
+} from "@/utils/downloads/downloadText";
 
 const SPAN = {
   from: parseTime("2026-03-01T10:00:00-05:00"),

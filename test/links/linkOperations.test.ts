@@ -1,4 +1,4 @@
-import { deleteLogger, findLoggerBySerial } from "@/database/loggers";
+import { deleteLogger, findLoggerBySerial } from "@/database/loggers/loggers";
 import { createAppWithLogger } from "@/test/links/linkFixtures";
 import { CancelledError } from "@/utils/errors";
 import { LoggerError } from "@/utils/loggerError";

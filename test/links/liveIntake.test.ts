@@ -1,9 +1,9 @@
 import { ALL_TIME } from "@/constants/time";
-import { getLogger, updateLogger } from "@/database/loggers";
-import { getLatestReadings } from "@/database/readingLookups";
-import { summarizeReadings } from "@/database/readingSummaries";
-import { listSeriesSegments } from "@/database/seriesSegments";
-import { saveThresholds } from "@/database/thresholds";
+import { saveThresholds } from "@/database/alerts/thresholds";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
+import { getLogger, updateLogger } from "@/database/loggers/loggers";
+import { getLatestReadings } from "@/database/readings/readingLookups";
+import { summarizeReadings } from "@/database/readings/readingSummaries";
 import { getEpochSeconds } from "@/services/timers";
 import { createAppWithLogger } from "@/test/links/linkFixtures";
 import type { SeriesSegment } from "@/types/reading.types";

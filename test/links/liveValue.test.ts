@@ -1,5 +1,5 @@
-import { isWithinLimits, listBreachLabels } from "@/utils/liveStatus";
-import { createLiveValue } from "@/utils/liveValue";
+import { isWithinLimits, listBreachLabels } from "@/utils/live/liveStatus";
+import { createLiveValue } from "@/utils/live/liveValue";
 import { normalizeMeasurement } from "@/utils/readingIntake";
 
 const LIMITS = { rh: { min: 30, max: 60 }, tempC: { min: 0, max: null } };

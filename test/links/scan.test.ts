@@ -1,4 +1,4 @@
-import { findScannedLogger } from "@/database/scannedLoggers";
+import { findScannedLogger } from "@/database/loggers/scannedLoggers";
 import { SIMULATED_LOGGER_FACTORIES } from "@/dev/simulator/simulatedLoggerTable";
 import { createTestServices, type TestApp } from "@/test/support/testServices";
 import { LoggerError } from "@/utils/loggerError";

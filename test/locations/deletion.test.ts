@@ -1,5 +1,5 @@
 import { MIN_TIME } from "@/constants/time";
-import { getHomeSummary } from "@/database/locationSummaries";
+import { getHomeSummary } from "@/database/locations/locationSummaries";
 import { getEpochSeconds } from "@/services/timers";
 import {
   createLocationTestApp,
@@ -7,7 +7,7 @@ import {
   createRhMaxChange,
 } from "@/test/locations/locationTestApp";
 import { assertRollupsMatchReadings } from "@/test/support/storedReadings";
-import { describeHistoryLoss } from "@/utils/placementRules";
+import { describeHistoryLoss } from "@/utils/locations/placementRules";
 
 async function createKitchenApp() {
   const app = await createLocationTestApp();

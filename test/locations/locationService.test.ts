@@ -1,5 +1,5 @@
-import { findLocation } from "@/database/locations";
-import { getHomeSummary } from "@/database/locationSummaries";
+import { findLocation } from "@/database/locations/locations";
+import { getHomeSummary } from "@/database/locations/locationSummaries";
 import { createLocationTestApp } from "@/test/locations/locationTestApp";
 import {
   seedLocation,

@@ -6,7 +6,7 @@ import {
   getLocationStatus,
   getSharedReadingTime,
   selectCardSensors,
-} from "@/utils/locationStatus";
+} from "@/utils/locations/locationStatus";
 
 const NOW = 1_800_000_000;
 const WEEK_AGO = NOW - 7 * DAY_SECONDS;

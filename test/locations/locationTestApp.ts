@@ -1,9 +1,9 @@
 import { ALL_TIME } from "@/constants/time";
-import { getHomeSummary } from "@/database/locationSummaries";
-import { findLogger } from "@/database/loggers";
-import { listLoggerPlacements } from "@/database/placements";
-import { countReadings } from "@/database/readingSummaries";
-import { listSeriesSegments } from "@/database/seriesSegments";
+import { getHomeSummary } from "@/database/locations/locationSummaries";
+import { listLoggerPlacements } from "@/database/locations/placements";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
+import { findLogger } from "@/database/loggers/loggers";
+import { countReadings } from "@/database/readings/readingSummaries";
 import type { SimulatedLoggerKind } from "@/dev/simulator/simulatedLoggerTable";
 import type { LoggerSettings } from "@/services/LoggerService";
 import { parseTime } from "@/test/support/databaseFixtures";

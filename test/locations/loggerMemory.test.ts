@@ -12,7 +12,7 @@ import {
   estimatePendingCount,
   formatMemoryDuration,
   listLoggerWarnings,
-} from "@/utils/loggerMemory";
+} from "@/utils/loggers/loggerMemory";
 
 const NOW = parseTime("2026-03-14T17:00:00Z");
 

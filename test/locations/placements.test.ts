@@ -1,5 +1,5 @@
 import { MAX_TIME, MIN_TIME } from "@/constants/time";
-import { findLocationDetail } from "@/database/locationSummaries";
+import { findLocationDetail } from "@/database/locations/locationSummaries";
 import {
   createLocationTestApp,
   createMovedLoggerApp,

@@ -1,6 +1,6 @@
 import { MIN_TIME } from "@/constants/time";
 import { parseTime } from "@/test/support/databaseFixtures";
-import { snapToBoundary } from "@/utils/placementRules";
+import { snapToBoundary } from "@/utils/locations/placementRules";
 import { parseTimeOfDay } from "@/utils/timeInput";
 
 const DAY = new Date("2026-03-03T10:07:37-05:00");

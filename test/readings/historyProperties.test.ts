@@ -2,14 +2,17 @@ import fc from "fast-check";
 
 import { METRICS } from "@/constants/channels";
 import { QUANTITIES } from "@/constants/quantities";
-import { summarizeLimits } from "@/database/readingLimits";
-import { getExportChunk, getReadingPage } from "@/database/readingPages";
-import { getSegmentPlots } from "@/database/readingPlots";
+import { summarizeLimits } from "@/database/readings/readingLimits";
+import {
+  getExportChunk,
+  getReadingPage,
+} from "@/database/readings/readingPages";
+import { getSegmentPlots } from "@/database/readings/readingPlots";
 import {
   getCoverage,
   summarizePeriods,
   summarizeReadings,
-} from "@/database/readingSummaries";
+} from "@/database/readings/readingSummaries";
 import {
   HISTORY_LIMITS,
   historyArbitrary,

@@ -1,5 +1,5 @@
 import { ALL_TIME, DAY_SECONDS, MAX_TIME, MIN_TIME } from "@/constants/time";
-import { summarizeLimits } from "@/database/readingLimits";
+import { summarizeLimits } from "@/database/readings/readingLimits";
 import {
   createReadings,
   getReadingTime,

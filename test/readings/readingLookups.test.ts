@@ -3,7 +3,7 @@ import {
   findNearestReadings,
   getLatestReadings,
   getReadingExtent,
-} from "@/database/readingLookups";
+} from "@/database/readings/readingLookups";
 import {
   createReadings,
   getReadingTime,

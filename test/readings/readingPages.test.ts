@@ -1,5 +1,8 @@
 import { ALL_TIME } from "@/constants/time";
-import { getExportChunk, getReadingPage } from "@/database/readingPages";
+import {
+  getExportChunk,
+  getReadingPage,
+} from "@/database/readings/readingPages";
 import {
   createReadings,
   openLoggerSeries,

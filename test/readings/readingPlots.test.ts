@@ -1,5 +1,5 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { getSegmentPlots } from "@/database/readingPlots";
+import { getSegmentPlots } from "@/database/readings/readingPlots";
 import {
   createReadings,
   getReadingTime,

@@ -5,7 +5,7 @@ import {
   getCoverage,
   summarizePeriods,
   summarizeReadings,
-} from "@/database/readingSummaries";
+} from "@/database/readings/readingSummaries";
 import {
   createReadings,
   getReadingTime,

@@ -1,8 +1,11 @@
 import { ALL_TIME, DAY_SECONDS, MIN_TIME } from "@/constants/time";
-import { getLatestReadings } from "@/database/readingLookups";
-import { encodeReading } from "@/database/readingRows";
-import { countReadings } from "@/database/readingSummaries";
-import { deleteReadings, restoreReadingRows } from "@/database/readingWrites";
+import { getLatestReadings } from "@/database/readings/readingLookups";
+import { encodeReading } from "@/database/readings/readingRows";
+import { countReadings } from "@/database/readings/readingSummaries";
+import {
+  deleteReadings,
+  restoreReadingRows,
+} from "@/database/readings/readingWrites";
 import {
   createReadings,
   getReadingTime,

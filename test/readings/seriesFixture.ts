@@ -1,9 +1,9 @@
 import { Database } from "@/database/Database";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
 import {
   saveDownloadedReadings,
   saveLiveReading,
-} from "@/database/readingWrites";
-import { listSeriesSegments } from "@/database/seriesSegments";
+} from "@/database/readings/readingWrites";
 import { parseTime, seedLogger } from "@/test/support/databaseFixtures";
 import { openSqlJsConnection } from "@/test/support/sqlJsConnection";
 import { listStoredReadings } from "@/test/support/storedReadings";

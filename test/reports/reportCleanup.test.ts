@@ -1,4 +1,4 @@
-import { listReports } from "@/database/reports";
+import { listReports } from "@/database/reports/reports";
 import { createReadings } from "@/test/readings/seriesFixture";
 import { createReportApp, type ReportApp } from "@/test/reports/reportFixture";
 import { seedLocation } from "@/test/support/databaseFixtures";

@@ -2,7 +2,7 @@ import { formatISO } from "date-fns/formatISO";
 import fc from "fast-check";
 
 import { DAY_SECONDS } from "@/constants/time";
-import { saveLiveReading } from "@/database/readingWrites";
+import { saveLiveReading } from "@/database/readings/readingWrites";
 import {
   createReadings,
   getReadingTime,

@@ -1,5 +1,5 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { insertProvenance } from "@/database/provenance";
+import { insertProvenance } from "@/database/downloads/provenance";
 import {
   createReadings,
   getReadingTime,

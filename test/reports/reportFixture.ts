@@ -1,7 +1,7 @@
 import { LOGGER_MODELS } from "@/constants/loggerModels";
-import type { NewLogger } from "@/database/loggers";
-import { saveDownloadedReadings } from "@/database/readingWrites";
-import { saveThresholds } from "@/database/thresholds";
+import { saveThresholds } from "@/database/alerts/thresholds";
+import type { NewLogger } from "@/database/loggers/loggers";
+import { saveDownloadedReadings } from "@/database/readings/readingWrites";
 import {
   seedLocation,
   seedLogger,

@@ -1,6 +1,6 @@
 import { HOUR_SECONDS } from "@/constants/time";
-import { updateLogger } from "@/database/loggers";
-import { getReportBuilderView } from "@/database/reportBuilderView";
+import { updateLogger } from "@/database/loggers/loggers";
+import { getReportBuilderView } from "@/database/reports/reportBuilderView";
 import { createReadings, repeatValue } from "@/test/readings/seriesFixture";
 import { createReportApp } from "@/test/reports/reportFixture";
 import { parseTime, seedLocation } from "@/test/support/databaseFixtures";

@@ -1,6 +1,6 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { listReports } from "@/database/reports";
-import { getReportSource } from "@/database/reportSource";
+import { listReports } from "@/database/reports/reports";
+import { getReportSource } from "@/database/reports/reportSource";
 import { createReadings, repeatValue } from "@/test/readings/seriesFixture";
 import { createReportApp, type ReportApp } from "@/test/reports/reportFixture";
 import { TEST_START_TIME } from "@/test/support/testPorts";

@@ -4,11 +4,11 @@ import { inspect } from "node:util";
 import fc from "fast-check";
 
 import { ALL_TIME, MIN_TIME } from "@/constants/time";
-import { listBreaches } from "@/database/breaches";
+import { listBreaches } from "@/database/alerts/breaches";
 import type { DatabaseHandle } from "@/database/connection";
-import { listSeries } from "@/database/loggers";
-import { getExportChunk } from "@/database/readingPages";
-import { listSeriesSegments } from "@/database/seriesSegments";
+import { listSeriesSegments } from "@/database/locations/seriesSegments";
+import { listSeries } from "@/database/loggers/loggers";
+import { getExportChunk } from "@/database/readings/readingPages";
 import type { SimulatedLoggerKind } from "@/dev/simulator/simulatedLoggerTable";
 import { assertBreaches } from "@/test/soak/breachOracle";
 import {

@@ -1,7 +1,11 @@
 // Inserts rows directly, for tests that do not exercise the workflow that creates them.
 import { MAX_TIME, MIN_TIME } from "@/constants/time";
 import { Database } from "@/database/Database";
-import { insertLogger, listSeries, type NewLogger } from "@/database/loggers";
+import {
+  insertLogger,
+  listSeries,
+  type NewLogger,
+} from "@/database/loggers/loggers";
 import { locations, placements } from "@/database/schema";
 import { openSqlJsConnection } from "@/test/support/sqlJsConnection";
 

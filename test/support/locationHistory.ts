@@ -1,4 +1,4 @@
-import { saveDownloadedReadings } from "@/database/readingWrites";
+import { saveDownloadedReadings } from "@/database/readings/readingWrites";
 import {
   openTestDatabase,
   seedLocation,

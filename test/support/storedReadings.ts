@@ -4,7 +4,10 @@ import assert from "node:assert/strict";
 import { QUANTITIES } from "@/constants/quantities";
 import { ALL_TIME } from "@/constants/time";
 import type { DatabaseHandle } from "@/database/connection";
-import { encodeRollup, listIntegerColumns } from "@/database/rollupRows";
+import {
+  encodeRollup,
+  listIntegerColumns,
+} from "@/database/readings/rollupRows";
 import type { TimeRange } from "@/types/common.types";
 import type { StoredReading } from "@/types/history.types";
 import type { SeriesSegment } from "@/types/reading.types";

@@ -13,8 +13,8 @@ import {
   type FloorConstruction,
 } from "@/utils/acclimation/floorChecks";
 import { checkRoom } from "@/utils/acclimation/roomCheck";
-import { hasRecentReading } from "@/utils/locationStatus";
-import { hasWoodMoisture } from "@/utils/subfloor";
+import { hasRecentReading } from "@/utils/locations/locationStatus";
+import { hasWoodMoisture } from "@/utils/locations/subfloor";
 import { formatDuration } from "@/utils/timeFormat";
 
 export const ACCLIMATION_STATUS_LABELS: Record<AcclimationStatus, string> = {

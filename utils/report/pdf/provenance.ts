@@ -6,7 +6,10 @@ import type {
   SectionFigures,
   SensorFigures,
 } from "@/types/report.types";
-import { formatClockError, formatEstimatedTimes } from "@/utils/downloadText";
+import {
+  formatClockError,
+  formatEstimatedTimes,
+} from "@/utils/downloads/downloadText";
 import {
   formatCoverage,
   formatTimeSpan,

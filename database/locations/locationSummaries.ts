@@ -1,0 +1,110 @@
+// What the Locations and Location Detail screens show. No statement here scans history.
+import { and, eq } from "drizzle-orm";
+
+import { MAX_TIME } from "@/constants/time";
+import {
+  countUnacknowledgedAlerts,
+  listOpenAlerts,
+} from "@/database/alerts/alertEvents";
+import type { DatabaseHandle } from "@/database/connection";
+import { findLocation, listLocations } from "@/database/locations/locations";
+import {
+  listLocationPlacements,
+  type PlacedLogger,
+} from "@/database/locations/placements";
+import { resolveSegments } from "@/database/locations/seriesSegments";
+import { getLatestReadings } from "@/database/readings/readingLookups";
+import { loggers, placements } from "@/database/schema";
+import type { AlertEvent } from "@/types/alert.types";
+import type {
+  LocationSummary,
+  Placement,
+  Sensor,
+} from "@/types/location.types";
+import type { Logger } from "@/types/logger.types";
+import { isOpenPlacement } from "@/utils/locations/placementRules";
+
+export interface HomeSummary {
+  summaries: LocationSummary[];
+  unassignedLoggers: Logger[];
+  unacknowledgedCount: number;
+}
+
+export interface LocationDetail extends LocationSummary {
+  /** The most recently closed placement first. */
+  pastLoggers: PlacedLogger[];
+  openAlerts: AlertEvent[];
+}
+
+async function listSensors(
+  db: DatabaseHandle,
+  openPlacements: Placement[],
+): Promise<Sensor[]> {
+  const segments = await resolveSegments(db, openPlacements);
+  const readings = await getLatestReadings(db, segments);
+  return segments.map((segment, index) => ({
+    segment,
+    reading: readings[index],
+  }));
+}
+
+/** Runs the same number of statements for any number of locations and loggers. */
+export async function getHomeSummary(db: DatabaseHandle): Promise<HomeSummary> {
+  const locations = await listLocations(db);
+  const rows = await db.orm
+    .select({ logger: loggers, placement: placements })
+    .from(loggers)
+    .leftJoin(
+      placements,
+      and(eq(placements.loggerId, loggers.id), eq(placements.to, MAX_TIME)),
+    )
+    .orderBy(placements.id, loggers.addedAt);
+  const sensors = await listSensors(
+    db,
+    rows.flatMap((row) => row.placement ?? []),
+  );
+  const alertCounts = await countUnacknowledgedAlerts(db);
+
+  function listLoggersAt(locationId: string | undefined): Logger[] {
+    return rows
+      .filter((row) => row.placement?.locationId === locationId)
+      .map((row) => row.logger);
+  }
+
+  return {
+    summaries: locations.map((location) => ({
+      location,
+      loggers: listLoggersAt(location.id),
+      sensors: sensors.filter(
+        ({ segment }) => segment.locationId === location.id,
+      ),
+      unacknowledgedCount: alertCounts.countByLocationId[location.id] ?? 0,
+    })),
+    unassignedLoggers: listLoggersAt(undefined),
+    unacknowledgedCount: alertCounts.totalCount,
+  };
+}
+
+export async function findLocationDetail(
+  db: DatabaseHandle,
+  locationId: string,
+): Promise<LocationDetail | null> {
+  const location = await findLocation(db, locationId);
+  if (!location) return null;
+  const rows = await listLocationPlacements(db, locationId);
+  const openRows = rows.filter((row) => isOpenPlacement(row.placement));
+  const alertCounts = await countUnacknowledgedAlerts(db);
+  return {
+    location,
+    loggers: openRows.map((row) => row.logger),
+    sensors: await listSensors(
+      db,
+      openRows.map((row) => row.placement),
+    ),
+    unacknowledgedCount: alertCounts.countByLocationId[locationId] ?? 0,
+    pastLoggers: rows
+      .filter((row) => !isOpenPlacement(row.placement))
+      .sort((first, second) => second.placement.to - first.placement.to),
+    openAlerts: await listOpenAlerts(db, locationId),
+  };
+}

@@ -1,0 +1,157 @@
+// Resolves a location or a logger to the segments that every history query takes.
+import { and, eq, getTableColumns, inArray } from "drizzle-orm";
+
+import { CHANNELS } from "@/constants/channels";
+import { MAX_TIME, MIN_TIME } from "@/constants/time";
+import type { DatabaseHandle } from "@/database/connection";
+import type { Series } from "@/database/loggers/loggers";
+import { loggers, placements, series, thresholds } from "@/database/schema";
+import type { TimeRange } from "@/types/common.types";
+import type { Placement } from "@/types/location.types";
+import type { Logger } from "@/types/logger.types";
+import type {
+  ReadingScope,
+  SeriesLimits,
+  SeriesSegment,
+} from "@/types/reading.types";
+import { getLoggerName } from "@/utils/loggers/loggerName";
+
+/** A placement, or a period in which the logger was at no location. */
+interface LoggerPeriod extends Omit<Placement, "id" | "locationId"> {
+  locationId: string | null;
+}
+
+type NamedSeries = Series & Pick<Logger, "nickname" | "model" | "serial">;
+
+function createUnplacedPeriod(loggerId: string, span: TimeRange): LoggerPeriod {
+  return {
+    ...span,
+    loggerId,
+    locationId: null,
+    channelLabel: null,
+    snapshot: null,
+  };
+}
+
+function addUnplacedPeriods(
+  loggerId: string,
+  orderedPlacements: Placement[],
+): LoggerPeriod[] {
+  const periods: LoggerPeriod[] = [];
+  let from = MIN_TIME;
+  for (const placement of orderedPlacements) {
+    periods.push(
+      createUnplacedPeriod(loggerId, { from, to: placement.from }),
+      placement,
+    );
+    from = placement.to;
+  }
+  periods.push(createUnplacedPeriod(loggerId, { from, to: MAX_TIME }));
+  return periods.filter((period) => period.from < period.to);
+}
+
+async function listPeriods(
+  db: DatabaseHandle,
+  scope: ReadingScope,
+): Promise<LoggerPeriod[]> {
+  const condition =
+    scope.kind === "location"
+      ? eq(placements.locationId, scope.locationId)
+      : eq(placements.loggerId, scope.loggerId);
+  const rows = await db.orm
+    .select()
+    .from(placements)
+    .where(condition)
+    .orderBy(placements.from);
+  return scope.kind === "location"
+    ? rows
+    : addUnplacedPeriods(scope.loggerId, rows);
+}
+
+/** Returns the enabled thresholds, keyed by series id. */
+export async function getCurrentLimits(
+  db: DatabaseHandle,
+  seriesIds: number[],
+): Promise<Map<number, SeriesLimits>> {
+  const rows = await db.orm
+    .select()
+    .from(thresholds)
+    .where(
+      and(
+        inArray(thresholds.seriesId, seriesIds),
+        eq(thresholds.enabled, true),
+      ),
+    );
+  const limitsBySeriesId = new Map<number, SeriesLimits>();
+  for (const { seriesId, metric, min, max } of rows) {
+    if (min === null && max === null) continue;
+    limitsBySeriesId.set(seriesId, {
+      ...limitsBySeriesId.get(seriesId),
+      [metric]: { min, max },
+    });
+  }
+  return limitsBySeriesId;
+}
+
+function compareSegments(first: SeriesSegment, second: SeriesSegment): number {
+  return (
+    CHANNELS.indexOf(first.channel) - CHANNELS.indexOf(second.channel) ||
+    first.seriesId - second.seriesId ||
+    first.span.from - second.span.from
+  );
+}
+
+function createSegment(
+  period: LoggerPeriod,
+  row: NamedSeries,
+  currentLimits: SeriesLimits | undefined,
+): SeriesSegment {
+  const { loggerId, locationId, from, to, channelLabel, snapshot } = period;
+  const nickname = snapshot ? snapshot.nickname : row.nickname;
+  const limits = snapshot ? snapshot.limits[row.channel] : currentLimits;
+  return {
+    seriesId: row.id,
+    loggerId,
+    loggerName: getLoggerName({ ...row, nickname }),
+    channel: channelLabel ?? row.channel,
+    locationId,
+    span: { from, to },
+    limits: limits ?? {},
+  };
+}
+
+/** Returns one segment for each series of each period, in the order of listSeriesSegments. */
+export async function resolveSegments(
+  db: DatabaseHandle,
+  periods: LoggerPeriod[],
+): Promise<SeriesSegment[]> {
+  const loggerIds = periods.map((period) => period.loggerId);
+  const seriesRows = await db.orm
+    .select({
+      ...getTableColumns(series),
+      nickname: loggers.nickname,
+      model: loggers.model,
+      serial: loggers.serial,
+    })
+    .from(series)
+    .innerJoin(loggers, eq(loggers.id, series.loggerId))
+    .where(inArray(series.loggerId, loggerIds));
+  const seriesIds = seriesRows.map((row) => row.id);
+  const limitsBySeriesId = await getCurrentLimits(db, seriesIds);
+
+  return periods
+    .flatMap((period) =>
+      seriesRows
+        .filter((row) => row.loggerId === period.loggerId)
+        .map((row) => createSegment(period, row, limitsBySeriesId.get(row.id))),
+    )
+    .sort(compareSegments);
+}
+
+/** Ordered by channel, series and time. Segments of one series never overlap. */
+export async function listSeriesSegments(
+  db: DatabaseHandle,
+  scope: ReadingScope,
+): Promise<SeriesSegment[]> {
+  return resolveSegments(db, await listPeriods(db, scope));
+}
