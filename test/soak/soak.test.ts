@@ -27,3 +27,23 @@ test("a Ruuvi sample logged during a read does not mask a lost one", async () =>
 
   await expect(checkSchedule(schedule)).resolves.toBeUndefined();
 });
+
+test("a Ruuvi block erased between two reads does not mask a lost sample", async () => {
+  const schedule: Schedule = {
+    loggerKind: "ruuviTag",
+    climateSeed: 0,
+    driftPpm: 0,
+    earlierSteps: [
+      { kind: "waitIntervals", intervalCount: 67, extraSeconds: 296 },
+    ],
+    steps: [
+      { kind: "waitDays", dayCount: 19 },
+      {
+        kind: "download",
+        fault: { kind: "lostFrame", afterRecordCount: 0, frameCount: 3 },
+      },
+    ],
+  };
+
+  await expect(checkSchedule(schedule)).resolves.toBeUndefined();
+});

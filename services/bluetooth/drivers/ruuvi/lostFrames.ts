@@ -55,11 +55,11 @@ function findRecordWithLostFrame({
 }
 
 /** Reads only the temperature, which takes a third of the time. */
-async function countSamples(
+async function readSampleTimes(
   tag: RuuviTag,
   range: TimeRange,
   signal: AbortSignal,
-): Promise<number> {
+): Promise<EpochSeconds[]> {
   const times = new Set<EpochSeconds>();
   await transferLog(
     tag,
@@ -68,7 +68,7 @@ async function countSamples(
       if (time <= range.to) times.add(time);
     },
   );
-  return times.size;
+  return [...times];
 }
 
 /** Rejects with malformedData. Where entire samples could be missing, a second read counts them. */
@@ -91,11 +91,16 @@ export async function assertNoFrameLost(
   const to = newest
     ? Math.max(range.to, newest.time + newest.intervalSeconds / 2)
     : range.to;
-  const sampleCount = await countSamples(tag, { ...range, to }, signal);
-  if (sampleCount > records.length) {
+  const sampleTimes = await readSampleTimes(tag, { ...range, to }, signal);
+  // Records that the tag erased between the two reads would also mask one.
+  const oldestTime = Math.min(...sampleTimes);
+  const receivedCount = records.filter(
+    ({ time, intervalSeconds }) => time > oldestTime - intervalSeconds / 2,
+  ).length;
+  if (sampleTimes.length > receivedCount) {
     throw new LoggerError(
       "malformedData",
-      `Received ${records.length} samples; expected ${sampleCount}`,
+      `Received ${receivedCount} samples since ${oldestTime}; expected ${sampleTimes.length}`,
     );
   }
 }
