@@ -1,33 +1,42 @@
 import { useEffect, useRef, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
 
 import { type Command, useCommand } from "@/hooks/useCommand";
 import type { JobOptions } from "@/types/job.types";
 
-export interface JobState {
-  /** Null until a running job first reports progress. */
+interface JobProgressState {
+  /** Null until the job first reports progress. */
   percent: number | null;
-  /** True from cancel() until the job has stopped. */
   isCancelling: boolean;
+}
+
+export interface JobState {
+  /** Describes the latest run. A store, so that progress re-renders only its subscribers and not the whole screen. */
+  progressStore: StoreApi<JobProgressState>;
   cancel(): void;
 }
 
 export type CancellableCommand<Input> = Command<Input> & JobState;
+
+const INITIAL_PROGRESS: JobProgressState = {
+  percent: null,
+  isCancelling: false,
+};
 
 /** A command for a long job, with progress. Unmounting cancels it. */
 export function useCancellableCommand<Input = void>(
   execute: (job: JobOptions, input: Input) => Promise<unknown>,
 ): CancellableCommand<Input> {
   const abortControllerRef = useRef<AbortController>(null);
-  const [percent, setPercent] = useState<number | null>(null);
-  const [isCancelling, setIsCancelling] = useState(false);
+  const [progressStore] = useState(() => createStore(() => INITIAL_PROGRESS));
 
   const command = useCommand((input: Input) => {
     abortControllerRef.current = new AbortController();
-    setPercent(null);
-    setIsCancelling(false);
+    progressStore.setState(INITIAL_PROGRESS);
     const job: JobOptions = {
       signal: abortControllerRef.current.signal,
-      onProgress: (fraction) => setPercent(Math.floor(fraction * 100)),
+      onProgress: (fraction) =>
+        progressStore.setState({ percent: Math.floor(fraction * 100) }),
     };
     return execute(job, input);
   });
@@ -35,14 +44,9 @@ export function useCancellableCommand<Input = void>(
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   function cancel(): void {
-    setIsCancelling(true);
+    progressStore.setState({ isCancelling: true });
     abortControllerRef.current?.abort();
   }
 
-  return {
-    ...command,
-    percent: command.isRunning ? percent : null,
-    isCancelling: isCancelling && command.isRunning,
-    cancel,
-  };
+  return { ...command, progressStore, cancel };
 }

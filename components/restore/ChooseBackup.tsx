@@ -1,6 +1,7 @@
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { Button } from "@/components/shared/Button";
 import { EmptyState } from "@/components/shared/EmptyState";
@@ -13,8 +14,12 @@ export function ChooseBackup({
 }: {
   pickBackup: CancellableCommand<void>;
 }): ReactNode {
-  const { errorMessage } = pickBackup;
-  if (pickBackup.percent !== null)
+  const { isRunning, errorMessage, progressStore } = pickBackup;
+  const hasProgress = useStore(
+    progressStore,
+    (state) => state.percent !== null,
+  );
+  if (isRunning && hasProgress)
     return (
       <JobProgress
         label="Checking the file"

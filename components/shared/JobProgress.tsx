@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { AppText } from "@/components/shared/AppText";
 import { Button } from "@/components/shared/Button";
@@ -21,13 +22,17 @@ export function JobProgress({
   helpText,
   job,
 }: JobProgressProps): ReactNode {
-  const percent = job.percent ?? 0;
+  const percent = useStore(job.progressStore, (state) => state.percent ?? 0);
+  const isCancelling = useStore(
+    job.progressStore,
+    (state) => state.isCancelling,
+  );
   return (
     <ScrollBody>
       <Card>
         <View className="flex-row justify-between gap-3">
           <AppText aria-live="polite" variant="heading" className="shrink">
-            {job.isCancelling ? "Cancelling" : label}…
+            {isCancelling ? "Cancelling" : label}…
           </AppText>
           <AppText variant="heading" color="muted" isNumeric>
             {percent} %
@@ -41,7 +46,7 @@ export function JobProgress({
       <Button
         label="Cancel"
         variant="secondary"
-        isBusy={job.isCancelling}
+        isBusy={isCancelling}
         onPress={job.cancel}
       />
     </ScrollBody>
