@@ -3,11 +3,11 @@ import List from "lucide-react-native/icons/list";
 import type { ReactNode } from "react";
 
 import { RangeFilters } from "@/components/readings/RangeFilters";
+import { ReportBuilderFrame } from "@/components/reports/ReportBuilderFrame";
 import { ReportForm } from "@/components/reports/ReportForm";
 import { HeaderButton } from "@/components/shared/HeaderButton";
 import { NotFoundState } from "@/components/shared/NotFoundState";
 import { QueryContent } from "@/components/shared/QueryContent";
-import { Screen } from "@/components/shared/Screen";
 import { useHistoryNavigation } from "@/hooks/useHistoryNavigation";
 import { useNow } from "@/hooks/useNow";
 import { useReportForm } from "@/hooks/useReportForm";
@@ -46,15 +46,13 @@ export function ReportBuilderScreen({
   const now = useNow();
   const { query, changeSelection } = useReportSelection(filter);
   const { selection, source } = query.data ?? {};
-  const form = useReportForm(selection?.locationIds ?? [], (reportId) =>
-    navigation.navigate("ReportDetail", { reportId }),
-  );
-  const isEditable = selection && source && !form.buildCommand.isRunning;
+  const form = useReportForm(selection?.locationIds ?? []);
   const scopeLoggerId =
     filter?.scope.kind === "logger" ? filter.scope.loggerId : undefined;
+  const isEmpty = query.data?.locations.length === 0 && !scopeLoggerId;
 
   return (
-    <Screen
+    <ReportBuilderFrame
       title="Report Builder"
       subtitle={
         selection && source?.readingCount
@@ -62,22 +60,24 @@ export function ReportBuilderScreen({
           : undefined
       }
       headerActions={
-        isEditable && (
-          <HistoryButtons filter={toHistoryFilter(selection, source)} />
-        )
+        selection &&
+        source && <HistoryButtons filter={toHistoryFilter(selection, source)} />
       }
       filters={
-        isEditable && (
+        selection && (
           <RangeFilters
             selection={selection.range}
             onChange={(range) => changeSelection({ range })}
           />
         )
       }
+      view={isEmpty || query.error ? undefined : query.data}
+      form={form}
+      onBuilt={(reportId) => navigation.navigate("ReportDetail", { reportId })}
     >
       <QueryContent query={query}>
         {(view) =>
-          view.locations.length === 0 && !scopeLoggerId ? (
+          isEmpty ? (
             <NotFoundState title="Add a location and a logger first" />
           ) : (
             <ReportForm
@@ -89,6 +89,6 @@ export function ReportBuilderScreen({
           )
         }
       </QueryContent>
-    </Screen>
+    </ReportBuilderFrame>
   );
 }

@@ -1,16 +1,8 @@
-import { useState } from "react";
+import { startTransition, useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
-import {
-  type CancellableCommand,
-  useCancellableCommand,
-} from "@/hooks/useCancellableCommand";
 import type { ReportAuthor } from "@/types/preferences.types";
-import type {
-  ReportOptions,
-  ReportSelection,
-  ReportText,
-} from "@/types/report.types";
+import type { ReportOptions, ReportText } from "@/types/report.types";
 
 type ReportFormat = Pick<ReportOptions, "tempUnit" | "includesGraphs">;
 
@@ -27,16 +19,13 @@ export interface ReportFormState {
   changeText(changes: Partial<ReportText>): void;
   changeAuthor(changes: Partial<ReportAuthor>): void;
   changeFormat(changes: Partial<ReportFormat>): void;
-  buildCommand: CancellableCommand<ReportSelection>;
+  markSaved(): void;
 }
 
 const EMPTY_TEXT: ReportText = { title: "", client: "", notes: "" };
 
-export function useReportForm(
-  locationIds: string[],
-  onBuilt: (reportId: string) => void,
-): ReportFormState {
-  const { reports, preferences, device } = useServices();
+export function useReportForm(locationIds: string[]): ReportFormState {
+  const { preferences } = useServices();
   const { reportAuthor, tempUnit } = preferences.store.getState();
   const [draft, setDraft] = useState<TextDraft>({
     text: EMPTY_TEXT,
@@ -56,18 +45,6 @@ export function useReportForm(
   const text = isDraftApplicable ? draft.text : EMPTY_TEXT;
   const options = { ...text, ...format, author };
 
-  const buildCommand = useCancellableCommand(
-    async (job, selection: ReportSelection) => {
-      const report = await reports.buildReport(
-        { ...selection, ...options },
-        job,
-      );
-      setHasChanges(false);
-      device.playHaptic("success");
-      onBuilt(report.id);
-    },
-  );
-
   return {
     options,
     hasChanges,
@@ -80,6 +57,7 @@ export function useReportForm(
       setHasChanges(true);
     },
     changeFormat: (changes) => setFormat({ ...format, ...changes }),
-    buildCommand,
+    // A transition, so that the form does not render in the task that opens the Report screen.
+    markSaved: () => startTransition(() => setHasChanges(false)),
   };
 }
