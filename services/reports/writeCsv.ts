@@ -16,8 +16,8 @@ import type {
 import { throwIfAborted } from "@/utils/errors";
 import { formatCsvHeader, formatSensorCells } from "@/utils/report/csvFormat";
 
-// About 350 kB of text. The query for each chunk runs off the JavaScript thread, which yields it between chunks.
-const ROWS_PER_CHUNK = 4_000;
+// About 175 kB of text. The query for each chunk runs off the JavaScript thread, which yields it between chunks.
+const ROWS_PER_CHUNK = 2_000;
 
 interface CsvExport extends JobOptions {
   path: string;

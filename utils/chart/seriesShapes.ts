@@ -1,5 +1,3 @@
-import { line as createLineGenerator } from "d3-shape";
-
 import type { Bounds, PlottedLine } from "@/types/chart.types";
 import type { ChartLayout, ChartOptions } from "@/utils/chart/chartLayout";
 import type { ChartPath } from "@/utils/chart/chartShapes";
@@ -23,15 +21,17 @@ const MAX_BOUNDS_PER_RUN = 40;
 // A circle of radius 2 around the current point, as two arcs. Zero-length strokes do not render on every platform.
 const DOT_PATH_DATA = "m-2,0a2,2 0 1,0 4,0a2,2 0 1,0 -4,0";
 
-const generateLine = createLineGenerator();
+function formatPoint([x, y]: Coordinates): string {
+  return `${x},${y}`;
+}
 
 function createRunPaths(line: PlottedLine, runs: Coordinates[][]): ChartPath[] {
   const lineData = runs
     .filter((run) => run.length > 1)
-    .map((run) => generateLine(run));
+    .map((run) => `M${run.map(formatPoint).join("L")}`);
   const dotData = runs
     .filter((run) => run.length === 1)
-    .map(([[x, y]]) => `M${x},${y}${DOT_PATH_DATA}`);
+    .map(([point]) => `M${formatPoint(point)}${DOT_PATH_DATA}`);
   const color = getLineColor(line);
   const paths: ChartPath[] = [
     createLinePath(line, lineData.join("")),
