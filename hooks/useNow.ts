@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { getEpochSeconds } from "@/services/timers";
@@ -11,8 +11,9 @@ export function useNow(): EpochSeconds {
   const { clock } = useServices();
   const [now, setNow] = useState(() => getEpochSeconds(clock));
   useEffect(() => {
+    // The timers of a screen fire together. A transition lets React split their render into short tasks.
     const intervalId = setInterval(
-      () => setNow(getEpochSeconds(clock)),
+      () => startTransition(() => setNow(getEpochSeconds(clock))),
       REFRESH_INTERVAL_MS,
     );
     return () => clearInterval(intervalId);

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -19,6 +19,8 @@ export function Screen({
   ...headerProps
 }: ScreenFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
+  // Navigation renders synchronously, so the body mounts in a later render that React can split into short tasks.
+  const isBodyMounted = useDeferredValue(true, false);
   return (
     // Edge-to-edge Android no longer resizes the window, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -27,7 +29,7 @@ export function Screen({
         className="flex-1 bg-canvas"
         style={{ paddingLeft: insets.left, paddingRight: insets.right }}
       >
-        {children}
+        {isBodyMounted && children}
       </View>
       <DoubleTapGuard />
     </KeyboardAvoidingView>
