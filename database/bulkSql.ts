@@ -14,25 +14,36 @@ export function formatValuesClause(rows: readonly SqlValue[][]): string {
   return `VALUES ${tuples.join()}`;
 }
 
-export interface RepeatedQuery {
+/** An SQL aggregate that yields one array for each row. */
+export function formatRowAggregate(columns: string): string {
+  return `json_group_array(json_array(${columns}))`;
+}
+
+/** An SQL aggregate that yields one array for each column, which is cheaper to build and to parse. */
+export function formatColumnAggregate(columns: string[]): string {
+  const arrays = columns.map((column) => `json_group_array(${column})`);
+  return `json_array(${arrays.join()})`;
+}
+
+interface RepeatedQuery {
   /** Names for the values of one input row; `sql` refers to them as `input.<name>`. */
   inputColumns: string;
   /** A SELECT, whose ORDER BY the result keeps. */
   sql: string;
-  /** Expressions over the columns of `sql`. */
-  outputColumns: string;
+  /** Aggregates the rows of `sql` into one JSON value. */
+  aggregate: string;
 }
 
-/** Runs a query once for each of `inputs` within a single statement, and returns the rows of each run. */
-export async function selectForEach<Row>(
+/** Runs a query once for each of `inputs` within a single statement, and returns each run's aggregate. */
+export async function selectForEach<Result>(
   db: DatabaseHandle,
-  { inputColumns, sql, outputColumns }: RepeatedQuery,
+  { inputColumns, sql, aggregate }: RepeatedQuery,
   inputs: number[][],
-): Promise<Row[][]> {
+): Promise<Result[]> {
   if (inputs.length === 0) return [];
   const results = await db.execute<[string]>(
     `WITH input(${inputColumns}) AS (${formatValuesClause(inputs)})
-     SELECT (SELECT json_group_array(json_array(${outputColumns})) FROM (${sql})) FROM input`,
+     SELECT (SELECT ${aggregate} FROM (${sql})) FROM input`,
   );
-  return results.map(([json]) => JSON.parse(json) as Row[]);
+  return results.map(([json]) => JSON.parse(json) as Result);
 }

@@ -5,9 +5,8 @@ import type { BackupRow, BackupTable } from "@/database/backup/backupTables";
 import type { DatabaseHandle } from "@/database/connection";
 import { listLocations } from "@/database/locations/locations";
 import {
-  READING_COLUMNS,
   type ReadingRow,
-  scanReadingColumns,
+  scanReadingRows,
 } from "@/database/readings/readingRows";
 import type { DataSummary } from "@/types/backup.types";
 
@@ -60,14 +59,9 @@ export async function getReadingChunk(
   chunkSize: number,
 ): Promise<ReadingRow[]> {
   const [from = MIN_TIME, afterSeq] = afterRow ?? [];
-  const [rows] = await scanReadingColumns<ReadingRow>(
-    db,
-    [{ seriesId, from, to: MAX_TIME }],
-    READING_COLUMNS,
-    {
-      limit: chunkSize,
-      condition: afterRow && `recorded_at <> ${from} OR seq > ${afterSeq}`,
-    },
-  );
+  const [rows] = await scanReadingRows(db, [{ seriesId, from, to: MAX_TIME }], {
+    limit: chunkSize,
+    condition: afterRow && `recorded_at <> ${from} OR seq > ${afterSeq}`,
+  });
   return rows;
 }

@@ -1,7 +1,10 @@
 import type { DatabaseHandle } from "@/database/connection";
 import { listLocations } from "@/database/locations/locations";
 import { getSegmentPlots } from "@/database/readings/readingPlots";
-import { summarizeReadings } from "@/database/readings/readingSummaries";
+import {
+  summarizeGroups,
+  summarizeReadings,
+} from "@/database/readings/readingSummaries";
 import type { ChartLine, QuantityChart } from "@/types/chart.types";
 import type { TimeRange } from "@/types/common.types";
 import type { Location } from "@/types/location.types";
@@ -33,14 +36,15 @@ export async function getQuantityCharts(
     quantity,
     lines: [],
   }));
+  const summaries = await summarizeGroups(
+    db,
+    lines.map((line) => line.segments),
+    range,
+    quantities,
+  );
 
-  for (const line of lines) {
-    const summary = await summarizeReadings(
-      db,
-      line.segments,
-      range,
-      quantities,
-    );
+  for (const [lineIndex, line] of lines.entries()) {
+    const summary = summaries[lineIndex];
     const woodSegments = listWoodSegments(line, locations);
     const woodSummary =
       woodSegments.length === line.segments.length

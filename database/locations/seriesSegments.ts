@@ -1,20 +1,24 @@
 // Resolves a location or a logger to the segments that every history query takes.
-import { and, eq, getTableColumns, inArray } from "drizzle-orm";
+// It runs for every live value and download batch, so its larger statements bypass Drizzle's query builder.
+import { eq } from "drizzle-orm";
 
 import { CHANNELS } from "@/constants/channels";
 import { MAX_TIME, MIN_TIME } from "@/constants/time";
 import type { DatabaseHandle } from "@/database/connection";
 import type { Series } from "@/database/loggers/loggers";
-import { loggers, placements, series, thresholds } from "@/database/schema";
+import { placements } from "@/database/schema";
 import type { TimeRange } from "@/types/common.types";
 import type { Placement } from "@/types/location.types";
-import type { Logger } from "@/types/logger.types";
+import type { Logger, LoggerModel } from "@/types/logger.types";
 import type {
+  Channel,
+  Metric,
   ReadingScope,
   SeriesLimits,
   SeriesSegment,
 } from "@/types/reading.types";
 import { getLoggerName } from "@/utils/loggers/loggerName";
+import { fromHundredths } from "@/utils/units";
 
 /** A placement, or a period in which the logger was at no location. */
 interface LoggerPeriod extends Omit<Placement, "id" | "locationId"> {
@@ -22,6 +26,22 @@ interface LoggerPeriod extends Omit<Placement, "id" | "locationId"> {
 }
 
 type NamedSeries = Series & Pick<Logger, "nickname" | "model" | "serial">;
+
+type NamedSeriesRow = [
+  id: number,
+  loggerId: string,
+  channel: Channel,
+  nickname: string | null,
+  model: LoggerModel,
+  serial: string,
+];
+
+type LimitsRow = [
+  seriesId: number,
+  metric: Metric,
+  minHundredths: number | null,
+  maxHundredths: number | null,
+];
 
 function createUnplacedPeriod(loggerId: string, span: TimeRange): LoggerPeriod {
   return {
@@ -73,24 +93,42 @@ export async function getCurrentLimits(
   db: DatabaseHandle,
   seriesIds: number[],
 ): Promise<Map<number, SeriesLimits>> {
-  const rows = await db.orm
-    .select()
-    .from(thresholds)
-    .where(
-      and(
-        inArray(thresholds.seriesId, seriesIds),
-        eq(thresholds.enabled, true),
-      ),
-    );
+  const rows = await db.execute<LimitsRow>(
+    `SELECT series_id, metric, min_value, max_value FROM thresholds
+     WHERE enabled AND series_id IN (${seriesIds.join()})`,
+  );
   const limitsBySeriesId = new Map<number, SeriesLimits>();
-  for (const { seriesId, metric, min, max } of rows) {
+  for (const [seriesId, metric, min, max] of rows) {
     if (min === null && max === null) continue;
     limitsBySeriesId.set(seriesId, {
       ...limitsBySeriesId.get(seriesId),
-      [metric]: { min, max },
+      [metric]: {
+        min: min === null ? null : fromHundredths(min),
+        max: max === null ? null : fromHundredths(max),
+      },
     });
   }
   return limitsBySeriesId;
+}
+
+async function listNamedSeries(
+  db: DatabaseHandle,
+  loggerIds: string[],
+): Promise<NamedSeries[]> {
+  const rows = await db.execute<NamedSeriesRow>(
+    `SELECT series.id, logger_id, channel, nickname, model, serial
+     FROM series JOIN loggers ON loggers.id = logger_id
+     WHERE logger_id IN (${loggerIds.map(() => "?").join()})`,
+    loggerIds,
+  );
+  return rows.map(([id, loggerId, channel, nickname, model, serial]) => ({
+    id,
+    loggerId,
+    channel,
+    nickname,
+    model,
+    serial,
+  }));
 }
 
 function compareSegments(first: SeriesSegment, second: SeriesSegment): number {
@@ -126,16 +164,7 @@ export async function resolveSegments(
   periods: LoggerPeriod[],
 ): Promise<SeriesSegment[]> {
   const loggerIds = periods.map((period) => period.loggerId);
-  const seriesRows = await db.orm
-    .select({
-      ...getTableColumns(series),
-      nickname: loggers.nickname,
-      model: loggers.model,
-      serial: loggers.serial,
-    })
-    .from(series)
-    .innerJoin(loggers, eq(loggers.id, series.loggerId))
-    .where(inArray(series.loggerId, loggerIds));
+  const seriesRows = await listNamedSeries(db, loggerIds);
   const seriesIds = seriesRows.map((row) => row.id);
   const limitsBySeriesId = await getCurrentLimits(db, seriesIds);
 

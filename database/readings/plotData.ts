@@ -1,9 +1,10 @@
 // Reads only what a plot needs, which takes a third of the time that whole readings or rollups do.
+import { formatColumnAggregate } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
 import {
   type RangePart,
   readParts,
-  scanRollupColumns,
+  scanRollups,
   splitIntoParts,
 } from "@/database/readings/rangeParts";
 import {
@@ -12,6 +13,7 @@ import {
   type SeriesRange,
 } from "@/database/readings/readingRows";
 import {
+  type Bucket,
   COLUMN_PREFIXES,
   getBucket,
   unpackExtreme,
@@ -41,51 +43,63 @@ export interface PlotData {
   gaps: TimeRange[];
 }
 
-type ValueRow = [
-  time: number,
-  intervalSeconds: number,
-  temp: number | null,
-  rh: number | null,
+type ValueColumns = [
+  times: number[],
+  intervals: number[],
+  temps: (number | null)[],
+  rhs: (number | null)[],
 ];
-type ExtremeRow = [bucketIndex: number, ...packedExtremes: (number | null)[]];
 
-function createPlotData(rows: ValueRow[], quantity: Quantity): PlotData {
-  const points: TimedValue[] = [];
-  const gaps: TimeRange[] = [];
-  let previousTime = 0;
-  let previousInterval = 0;
-  for (const [time, intervalSeconds, temp, rh] of rows) {
-    const measurement = {
+type ExtremeColumns = [
+  bucketIndexes: number[],
+  ...packedExtremes: (number | null)[][],
+];
+
+function createPlotData(
+  [times, intervals, temps, rhs]: ValueColumns,
+  quantities: readonly Quantity[],
+): PlotData[] {
+  const measurements = temps.map((temp, index) => {
+    const rh = rhs[index];
+    return {
       tempC: temp === null ? null : fromHundredths(temp),
       rh: rh === null ? null : fromHundredths(rh),
     };
-    const value = getQuantityValue(measurement, quantity);
-    if (value === null) continue;
-    if (
-      points.length > 0 &&
-      isGap(time - previousTime, previousInterval, intervalSeconds)
-    )
-      gaps.push({ from: previousTime + previousInterval, to: time });
-    points.push({ time, value });
-    previousTime = time;
-    previousInterval = intervalSeconds;
-  }
-  return { points, gaps };
+  });
+  return quantities.map((quantity) => {
+    const points: TimedValue[] = [];
+    const gaps: TimeRange[] = [];
+    let previousTime = 0;
+    let previousInterval = 0;
+    for (let index = 0; index < times.length; index++) {
+      const time = times[index];
+      const value = getQuantityValue(measurements[index], quantity);
+      if (value === null) continue;
+      if (
+        points.length > 0 &&
+        isGap(time - previousTime, previousInterval, intervals[index])
+      )
+        gaps.push({ from: previousTime + previousInterval, to: time });
+      points.push({ time, value });
+      previousTime = time;
+      previousInterval = intervals[index];
+    }
+    return { points, gaps };
+  });
 }
 
 function listExtremes(
-  rows: ExtremeRow[],
-  level: number,
-  quantityIndex: number,
+  buckets: Bucket[],
+  packedMinima: (number | null)[],
+  packedMaxima: (number | null)[],
 ): TimedValue[] {
   const points: TimedValue[] = [];
-  for (const row of rows) {
-    const packedMin = row[2 * quantityIndex + 1];
-    const packedMax = row[2 * quantityIndex + 2];
+  for (let index = 0; index < buckets.length; index++) {
+    const packedMin = packedMinima[index];
+    const packedMax = packedMaxima[index];
     if (packedMin === null || packedMax === null) continue;
-    const bucket = getBucket(level, row[0]);
-    const min = unpackExtreme(packedMin, bucket);
-    const max = unpackExtreme(packedMax, bucket);
+    const min = unpackExtreme(packedMin, buckets[index]);
+    const max = unpackExtreme(packedMax, buckets[index]);
     if (packedMin === packedMax) points.push(min);
     else if (min.time <= max.time) points.push(min, max);
     else points.push(max, min);
@@ -99,15 +113,13 @@ export async function readRawPlotData(
   ranges: SeriesRange[],
   quantities: readonly Quantity[],
 ): Promise<PlotData[][]> {
-  const results = await scanReadingColumns<ValueRow>(
+  const results = await scanReadingColumns<ValueColumns>(
     db,
     ranges,
-    "recorded_at, interval_seconds, temp_c, rh",
+    ["recorded_at", "interval_seconds", "temp_c", "rh"],
     { condition: IS_NOT_ERROR_CODE },
   );
-  return results.map((rows) =>
-    quantities.map((quantity) => createPlotData(rows, quantity)),
-  );
+  return results.map((columns) => createPlotData(columns, quantities));
 }
 
 async function readExtremes(
@@ -117,14 +129,21 @@ async function readExtremes(
 ): Promise<TimedValue[][][]> {
   const extremeColumns = quantities
     .map((quantity) => COLUMN_PREFIXES[quantity])
-    .map((prefix) => `${prefix}_min, ${prefix}_max`);
-  const columns = ["bucket_index", ...extremeColumns].join(", ");
-  const results = await scanRollupColumns<ExtremeRow>(db, parts, columns);
-  return results.map((rows, partIndex) =>
-    quantities.map((_, index) =>
-      listExtremes(rows, parts[partIndex].level, index),
-    ),
+    .flatMap((prefix) => [`${prefix}_min`, `${prefix}_max`]);
+  const columns = ["bucket_index", ...extremeColumns];
+  const results = await scanRollups<ExtremeColumns>(
+    db,
+    parts,
+    columns.join(),
+    formatColumnAggregate(columns),
   );
+  return results.map(([bucketIndexes, ...extremes], partIndex) => {
+    const { level } = parts[partIndex];
+    const buckets = bucketIndexes.map((index) => getBucket(level, index));
+    return quantities.map((_, index) =>
+      listExtremes(buckets, extremes[2 * index], extremes[2 * index + 1]),
+    );
+  });
 }
 
 /** Returns the runs of the top-level rollups that overlap each range. A gap outside it breaks no line. */

@@ -13,14 +13,14 @@ export interface RangePart extends SeriesRange {
   level: number;
 }
 
-/** Returns the given columns of the stored rollups in each part, in time order. */
-export function scanRollupColumns<Row>(
+/** Returns `aggregate` over the given columns of the stored rollups in each part, in time order. */
+export function scanRollups<Result>(
   db: DatabaseHandle,
   parts: RangePart[],
   columns: string,
-  outputColumns = columns,
-): Promise<Row[][]> {
-  return selectForEach<Row>(
+  aggregate: string,
+): Promise<Result[]> {
+  return selectForEach<Result>(
     db,
     {
       inputColumns: "series_id, level, from_index, to_index",
@@ -28,7 +28,7 @@ export function scanRollupColumns<Row>(
             WHERE series_id = input.series_id AND level = input.level
               AND bucket_index >= input.from_index AND bucket_index < input.to_index
             ORDER BY bucket_index`,
-      outputColumns,
+      aggregate,
     },
     parts.map(({ seriesId, level, from, to }) => {
       const seconds = LEVEL_SECONDS[level];

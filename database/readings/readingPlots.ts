@@ -42,10 +42,26 @@ async function readPlotData(
 ): Promise<PlotData[][]> {
   const level = choosePlotLevel(axis);
   if (level === RAW_LEVEL) return readRawPlotData(db, ranges, quantities);
+  const results = await readRollupPlotData(
+    db,
+    ranges,
+    ranges.map(() => level),
+    quantities,
+  );
+  // Each point is a reading, so enough points prove a series dense without counting its rows.
+  const pointCounts = results.map(([{ points }]) => points.length);
+  if (
+    ranges.every(({ seriesId }) =>
+      exceedsPointLimit(seriesId, ranges, pointCounts),
+    )
+  )
+    return results;
+
   const counts = await countReadingsUpTo(db, ranges, MAX_POINT_COUNT + 1);
   const levels = ranges.map(({ seriesId }) =>
     exceedsPointLimit(seriesId, ranges, counts) ? level : RAW_LEVEL,
   );
+  if (!levels.includes(RAW_LEVEL)) return results;
   return readRollupPlotData(db, ranges, levels, quantities);
 }
 

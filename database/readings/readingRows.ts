@@ -1,5 +1,9 @@
 // The stored form of a reading, and the range scan that the history queries share.
-import { selectForEach } from "@/database/bulkSql";
+import {
+  formatColumnAggregate,
+  formatRowAggregate,
+  selectForEach,
+} from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import type { SegmentReading, StoredReading } from "@/types/history.types";
@@ -94,15 +98,15 @@ export function attachSegment(
 const IS_IN_RANGE = `series_id = input.series_id
   AND recorded_at >= input.from_time AND recorded_at < input.to_time`;
 
-function selectForEachRange<Row>(
+function selectForEachRange<Result>(
   db: DatabaseHandle,
   ranges: SeriesRange[],
   sql: string,
-  outputColumns: string,
-): Promise<Row[][]> {
-  return selectForEach<Row>(
+  aggregate: string,
+): Promise<Result[]> {
+  return selectForEach<Result>(
     db,
-    { inputColumns: "series_id, from_time, to_time", sql, outputColumns },
+    { inputColumns: "series_id, from_time, to_time", sql, aggregate },
     ranges.map(({ seriesId, from, to }) => [seriesId, from, to]),
   );
 }
@@ -115,16 +119,38 @@ export interface ReadingScan {
   condition?: string;
 }
 
-/** Returns the given columns of the readings in each range, ordered by time and seq, in one statement. */
-export function scanReadingColumns<Row>(
-  db: DatabaseHandle,
-  ranges: SeriesRange[],
+function formatScanQuery(
   columns: string,
   { order = "ASC", limit = -1, condition = "TRUE" }: ReadingScan = {},
-): Promise<Row[][]> {
-  const sql = `SELECT ${columns} FROM readings WHERE ${IS_IN_RANGE} AND (${condition})
-               ORDER BY recorded_at ${order}, seq ${order} LIMIT ${limit}`;
-  return selectForEachRange<Row>(db, ranges, sql, columns);
+): string {
+  return `SELECT ${columns} FROM readings WHERE ${IS_IN_RANGE} AND (${condition})
+          ORDER BY recorded_at ${order}, seq ${order} LIMIT ${limit}`;
+}
+
+/** Returns the rows of each range, ordered by time and seq, in one statement. */
+export function scanReadingRows(
+  db: DatabaseHandle,
+  ranges: SeriesRange[],
+  scan?: ReadingScan,
+): Promise<ReadingRow[][]> {
+  const sql = formatScanQuery(READING_COLUMNS, scan);
+  return selectForEachRange(
+    db,
+    ranges,
+    sql,
+    formatRowAggregate(READING_COLUMNS),
+  );
+}
+
+/** Like scanReadingRows, but returns one array for each of `columns`. */
+export function scanReadingColumns<Columns>(
+  db: DatabaseHandle,
+  ranges: SeriesRange[],
+  columns: string[],
+  scan: ReadingScan,
+): Promise<Columns[]> {
+  const sql = formatScanQuery(columns.join(), scan);
+  return selectForEachRange(db, ranges, sql, formatColumnAggregate(columns));
 }
 
 export async function scanReadings(
@@ -132,12 +158,7 @@ export async function scanReadings(
   ranges: SeriesRange[],
   scan?: ReadingScan,
 ): Promise<StoredReading[][]> {
-  const results = await scanReadingColumns<ReadingRow>(
-    db,
-    ranges,
-    READING_COLUMNS,
-    scan,
-  );
+  const results = await scanReadingRows(db, ranges, scan);
   return results.map((rows) => rows.map(decodeReading));
 }
 
@@ -147,12 +168,6 @@ export async function countReadingsUpTo(
   ranges: SeriesRange[],
   maxCount: number,
 ): Promise<number[]> {
-  const sql = `SELECT count(*) AS row_count FROM (SELECT 1 FROM readings WHERE ${IS_IN_RANGE} LIMIT ${maxCount})`;
-  const results = await selectForEachRange<[number]>(
-    db,
-    ranges,
-    sql,
-    "row_count",
-  );
-  return results.map(([[rowCount]]) => rowCount);
+  const sql = `SELECT 1 FROM readings WHERE ${IS_IN_RANGE} LIMIT ${maxCount}`;
+  return selectForEachRange(db, ranges, sql, "json(count(*))");
 }

@@ -25,9 +25,25 @@ export async function summarizeReadings(
   range: TimeRange,
   quantities: readonly Quantity[],
 ): Promise<ReadingSummary> {
-  const ranges = segments.map((segment) => clipToSegment(range, segment));
-  const results = await listRollups(db, ranges, quantities);
-  return summarizeRollups(results.flat(), quantities);
+  const [summary] = await summarizeGroups(db, [segments], range, quantities);
+  return summary;
+}
+
+/** Returns one summary for each group of segments, with the same number of statements for any number of groups. */
+export async function summarizeGroups(
+  db: DatabaseHandle,
+  groups: SeriesSegment[][],
+  range: TimeRange,
+  quantities: readonly Quantity[],
+): Promise<ReadingSummary[]> {
+  const ranges = groups.flat().map((segment) => clipToSegment(range, segment));
+  const rollupsByRange = await listRollups(db, ranges, quantities);
+  return groups.map((segments) =>
+    summarizeRollups(
+      rollupsByRange.splice(0, segments.length).flat(),
+      quantities,
+    ),
+  );
 }
 
 /** Counts the rows that List and the CSV show, so error codes are included. */

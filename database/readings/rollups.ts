@@ -1,11 +1,11 @@
 import { QUANTITIES } from "@/constants/quantities";
 import { HOUR_SECONDS } from "@/constants/time";
-import { formatValuesClause } from "@/database/bulkSql";
+import { formatRowAggregate, formatValuesClause } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
 import {
   type RangePart,
   readParts,
-  scanRollupColumns,
+  scanRollups,
   splitIntoParts,
 } from "@/database/readings/rangeParts";
 import {
@@ -48,11 +48,11 @@ async function readStoredRollups(
   quantities: readonly Quantity[],
 ): Promise<Rollup[][]> {
   const integerColumns = listIntegerColumns(quantities);
-  const results = await scanRollupColumns<RollupRow>(
+  const results = await scanRollups<RollupRow[]>(
     db,
     parts,
     `runs, ${integerColumns}`,
-    `json(runs), ${integerColumns}`,
+    formatRowAggregate(`json(runs), ${integerColumns}`),
   );
   return results.map((rows, index) =>
     rows.map((row) => decodeRollup(row, parts[index].level, quantities)),
