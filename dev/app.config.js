@@ -1,4 +1,11 @@
 const { name, slug, version, scheme, userInterfaceStyle } =
   require("../app.json").expo;
 
-module.exports = { name, slug, version, scheme, userInterfaceStyle };
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  web: { favicon: "../assets/icon.png" },
+};
