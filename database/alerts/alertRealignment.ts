@@ -4,7 +4,7 @@ import { MAX_TIME, MIN_TIME } from "@/constants/time";
 import { listBreaches, saveTimeline } from "@/database/alerts/breaches";
 import type { DatabaseHandle } from "@/database/connection";
 import { listSeriesSegments } from "@/database/locations/seriesSegments";
-import { getExportChunk } from "@/database/readings/readingPages";
+import { getSegmentChunk } from "@/database/readings/readingPages";
 import type { Breach } from "@/types/alert.types";
 import type { TimeRange } from "@/types/common.types";
 import type { StoredReading } from "@/types/history.types";
@@ -24,7 +24,7 @@ async function replayHistory(
   for (const segment of context.segments) {
     let chunk: StoredReading[] = [];
     do {
-      chunk = await getExportChunk(
+      chunk = await getSegmentChunk(
         db,
         segment,
         range,

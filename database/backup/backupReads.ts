@@ -1,12 +1,12 @@
 import { getTableColumns, sql } from "drizzle-orm";
 
-import { MAX_TIME, MIN_TIME } from "@/constants/time";
+import { ALL_TIME } from "@/constants/time";
 import type { BackupRow, BackupTable } from "@/database/backup/backupTables";
 import type { DatabaseHandle } from "@/database/connection";
 import { listLocations } from "@/database/locations/locations";
 import {
   type ReadingRow,
-  scanReadingRows,
+  scanRowsAfter,
 } from "@/database/readings/readingRows";
 import type { DataSummary } from "@/types/backup.types";
 
@@ -58,10 +58,8 @@ export async function getReadingChunk(
   afterRow: ReadingRow | undefined,
   chunkSize: number,
 ): Promise<ReadingRow[]> {
-  const [from = MIN_TIME, afterSeq] = afterRow ?? [];
-  const [rows] = await scanReadingRows(db, [{ seriesId, from, to: MAX_TIME }], {
-    limit: chunkSize,
-    condition: afterRow && `recorded_at <> ${from} OR seq > ${afterSeq}`,
-  });
-  return rows;
+  const afterKey = afterRow
+    ? { recordedAt: afterRow[0], seq: afterRow[1] }
+    : null;
+  return scanRowsAfter(db, { seriesId, ...ALL_TIME }, afterKey, chunkSize);
 }

@@ -3,7 +3,9 @@ import type { DatabaseHandle } from "@/database/connection";
 import {
   attachSegment,
   clipToSegment,
+  decodeReading,
   scanReadings,
+  scanRowsAfter,
 } from "@/database/readings/readingRows";
 import type { TimeRange } from "@/types/common.types";
 import type {
@@ -59,21 +61,18 @@ export async function getReadingPage(
 }
 
 /** Returns the segment's readings after `afterKey`, oldest first. A chunk shorter than `chunkSize` is the last. */
-export async function getExportChunk(
+export async function getSegmentChunk(
   db: DatabaseHandle,
   segment: SeriesSegment,
   range: TimeRange,
   afterKey: ReadingKey | null,
   chunkSize: number,
 ): Promise<StoredReading[]> {
-  const from = afterKey ? afterKey.recordedAt : range.from;
-  const condition = afterKey
-    ? `recorded_at <> ${afterKey.recordedAt} OR seq > ${afterKey.seq}`
-    : undefined;
-  const [readings] = await scanReadings(
+  const rows = await scanRowsAfter(
     db,
-    [clipToSegment({ from, to: range.to }, segment)],
-    { limit: chunkSize, condition },
+    clipToSegment(range, segment),
+    afterKey,
+    chunkSize,
   );
-  return readings;
+  return rows.map(decodeReading);
 }

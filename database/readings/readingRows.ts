@@ -6,7 +6,11 @@ import {
 } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
-import type { SegmentReading, StoredReading } from "@/types/history.types";
+import type {
+  ReadingKey,
+  SegmentReading,
+  StoredReading,
+} from "@/types/history.types";
 import type {
   NewReading,
   ReadingQuality,
@@ -140,6 +144,24 @@ export function scanReadingRows(
     sql,
     formatRowAggregate(READING_COLUMNS),
   );
+}
+
+/** Returns up to `limit` rows of `range` after `afterKey`, ordered by time and seq. */
+export async function scanRowsAfter(
+  db: DatabaseHandle,
+  range: SeriesRange,
+  afterKey: ReadingKey | null,
+  limit: number,
+): Promise<ReadingRow[]> {
+  const from = Math.max(range.from, afterKey?.recordedAt ?? range.from);
+  const condition = afterKey
+    ? `recorded_at <> ${afterKey.recordedAt} OR seq > ${afterKey.seq}`
+    : undefined;
+  const [rows] = await scanReadingRows(db, [{ ...range, from }], {
+    limit,
+    condition,
+  });
+  return rows;
 }
 
 /** Like scanReadingRows, but returns one array for each of `columns`. */

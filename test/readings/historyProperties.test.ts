@@ -4,7 +4,7 @@ import { METRICS } from "@/constants/channels";
 import { QUANTITIES } from "@/constants/quantities";
 import { summarizeLimits } from "@/database/readings/readingLimits";
 import {
-  getExportChunk,
+  getSegmentChunk,
   getReadingPage,
 } from "@/database/readings/readingPages";
 import { getSegmentPlots } from "@/database/readings/readingPlots";
@@ -210,10 +210,10 @@ describe("for any history", () => {
     assertForHistories(async ({ db, segments: [segment], range }) => {
       const { readings } = await getSegmentReadings(db, segment, range);
       const exportedSeqs: number[] = [];
-      let chunk = await getExportChunk(db, segment, range, null, 61);
+      let chunk = await getSegmentChunk(db, segment, range, null, 61);
       while (chunk.length > 0) {
         exportedSeqs.push(...listSeqs(chunk));
-        chunk = await getExportChunk(
+        chunk = await getSegmentChunk(
           db,
           segment,
           range,

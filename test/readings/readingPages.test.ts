@@ -1,6 +1,6 @@
 import { ALL_TIME } from "@/constants/time";
 import {
-  getExportChunk,
+  getSegmentChunk,
   getReadingPage,
 } from "@/database/readings/readingPages";
 import {
@@ -63,14 +63,20 @@ describe("getReadingPage", () => {
   });
 });
 
-describe("getExportChunk", () => {
+describe("getSegmentChunk", () => {
   it("continues between two readings that share a time", async () => {
     const { db, segment } = await openSeries([
       ...createReadings([41, 43]),
       ...createReadings([42]),
     ]);
-    const [firstReading] = await getExportChunk(db, segment, ALL_TIME, null, 1);
-    const laterReadings = await getExportChunk(
+    const [firstReading] = await getSegmentChunk(
+      db,
+      segment,
+      ALL_TIME,
+      null,
+      1,
+    );
+    const laterReadings = await getSegmentChunk(
       db,
       segment,
       ALL_TIME,

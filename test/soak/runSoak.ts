@@ -8,7 +8,7 @@ import { listBreaches } from "@/database/alerts/breaches";
 import type { DatabaseHandle } from "@/database/connection";
 import { listSeriesSegments } from "@/database/locations/seriesSegments";
 import { listSeries } from "@/database/loggers/loggers";
-import { getExportChunk } from "@/database/readings/readingPages";
+import { getSegmentChunk } from "@/database/readings/readingPages";
 import type { SimulatedLoggerKind } from "@/dev/simulator/simulatedLoggerTable";
 import { assertBreaches } from "@/test/soak/breachOracle";
 import {
@@ -43,7 +43,7 @@ async function assertReadingsInTheirJobs(
       locationId,
     })) {
       if (segment.seriesId !== seriesId) continue;
-      const chunk = await getExportChunk(
+      const chunk = await getSegmentChunk(
         db,
         segment,
         ALL_TIME,
