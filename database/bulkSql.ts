@@ -1,17 +1,19 @@
 // expo-sqlite converts every bound parameter and returned value separately at the native boundary.
-// These helpers move many rows as one string in each direction instead.
+// These helpers move many rows as one JSON string in each direction instead, which also keeps the
+// SQL the same for any number of rows, so that its prepared statement is reused.
 import type { DatabaseHandle } from "@/database/connection";
-import type { SqlValue } from "@/types/ports.types";
 
-function formatLiteral(value: SqlValue): string | number {
-  if (typeof value === "number") return value;
-  return value === null ? "NULL" : `'${value.replaceAll("'", "''")}'`;
-}
+/** The right side of IN, for one parameter that is a JSON array of values. */
+export const JSON_VALUES = "(SELECT value FROM json_each(?))";
 
-/** Formats at least one row as a VALUES clause of escaped literals. */
-export function formatValuesClause(rows: readonly SqlValue[][]): string {
-  const tuples = rows.map((row) => `(${row.map(formatLiteral).join()})`);
-  return `VALUES ${tuples.join()}`;
+/** A WITH clause that defines the table `input` from one parameter, a JSON array of rows. */
+export function formatInputClause(columns: string): string {
+  const values = columns
+    .split(",")
+    .map((_, index) => `tuple ->> '$[${index}]'`);
+  // Materialized as JSONB, a row is parsed once and not once for each column.
+  return `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(?)),
+               input(${columns}) AS (SELECT ${values.join()} FROM tuples)`;
 }
 
 /** An SQL aggregate that yields one array for each row. */
@@ -30,6 +32,8 @@ interface RepeatedQuery {
   inputColumns: string;
   /** A SELECT, whose ORDER BY the result keeps. */
   sql: string;
+  /** The values of the parameters in `sql`, which are the same for every input. */
+  params?: number[];
   /** Aggregates the rows of `sql` into one JSON value. */
   aggregate: string;
 }
@@ -37,13 +41,13 @@ interface RepeatedQuery {
 /** Runs a query once for each of `inputs` within a single statement, and returns each run's aggregate. */
 export async function selectForEach<Result>(
   db: DatabaseHandle,
-  { inputColumns, sql, aggregate }: RepeatedQuery,
+  { inputColumns, sql, params = [], aggregate }: RepeatedQuery,
   inputs: number[][],
 ): Promise<Result[]> {
   if (inputs.length === 0) return [];
   const results = await db.execute<[string]>(
-    `WITH input(${inputColumns}) AS (${formatValuesClause(inputs)})
-     SELECT (SELECT ${aggregate} FROM (${sql})) FROM input`,
+    `${formatInputClause(inputColumns)} SELECT (SELECT ${aggregate} FROM (${sql})) FROM input`,
+    [JSON.stringify(inputs), ...params],
   );
   return results.map(([json]) => JSON.parse(json) as Result);
 }

@@ -2,6 +2,7 @@
 import { and, eq, gte, sql } from "drizzle-orm";
 
 import type { DatabaseHandle } from "@/database/connection";
+import { definePreparedQuery } from "@/database/preparedQuery";
 import { alertEvents } from "@/database/schema";
 import type { Breach } from "@/types/alert.types";
 import type { EpochSeconds } from "@/types/common.types";
@@ -12,16 +13,13 @@ const MAX_ROWS_PER_INSERT = 500;
 
 type StoredBreach = typeof alertEvents.$inferSelect;
 
-/** In time order: the breaches that end at or after `from`, extended back to the oldest one without an end reason. */
-export function listBreaches(
-  db: DatabaseHandle,
-  seriesId: number,
-  from: EpochSeconds,
-): Promise<StoredBreach[]> {
+const selectBreaches = definePreparedQuery((orm) => {
+  const seriesId = sql.placeholder("seriesId");
+  const from = sql.placeholder("from");
   const earliestEnd = sql`(
     SELECT coalesce(min(ended_at), ${from}) FROM alert_events
     WHERE series_id = ${seriesId} AND end_reason IS NULL AND ended_at < ${from})`;
-  return db.orm
+  return orm
     .select()
     .from(alertEvents)
     .where(
@@ -31,6 +29,15 @@ export function listBreaches(
       ),
     )
     .orderBy(alertEvents.endedAt, alertEvents.occurredAt, alertEvents.id);
+});
+
+/** In time order: the breaches that end at or after `from`, extended back to the oldest one without an end reason. */
+export function listBreaches(
+  db: DatabaseHandle,
+  seriesId: number,
+  from: EpochSeconds,
+): Promise<StoredBreach[]> {
+  return selectBreaches(db, { seriesId, from });
 }
 
 /** Writes the difference between `storedBreaches` and `timeline`, comparing by object identity. */

@@ -1,17 +1,13 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { applyAlertRule } from "@/database/alerts/alertEvaluation";
 import type { DatabaseHandle } from "@/database/connection";
 import { insertProvenance } from "@/database/downloads/provenance";
 import { listSeriesSegments } from "@/database/locations/seriesSegments";
-import {
-  getLogger,
-  listSeries,
-  type Series,
-  updateLogger,
-} from "@/database/loggers/loggers";
+import { getLogger, listSeries, type Series } from "@/database/loggers/loggers";
+import { definePreparedQuery } from "@/database/preparedQuery";
 import { saveDownloadedReadings } from "@/database/readings/readingWrites";
-import { readings } from "@/database/schema";
+import { loggers, readings } from "@/database/schema";
 import type { EpochSeconds } from "@/types/common.types";
 import type { DownloadSummary } from "@/types/download.types";
 import type { NewReading } from "@/types/reading.types";
@@ -28,15 +24,34 @@ interface BatchContext {
   laterRecordCount: number;
 }
 
+const selectRecordTime = definePreparedQuery((orm) =>
+  orm
+    .select({ recordedAt: readings.recordedAt })
+    .from(readings)
+    .where(
+      and(
+        eq(readings.seriesId, sql.placeholder("seriesId")),
+        eq(readings.seq, sql.placeholder("seq")),
+      ),
+    ),
+);
+
+const updateResumePosition = definePreparedQuery((orm) =>
+  orm
+    .update(loggers)
+    .set({
+      lastSeq: sql`${sql.placeholder("lastSeq")}`,
+      bookmark: sql`${sql.placeholder("bookmark")}`,
+    })
+    .where(eq(loggers.id, sql.placeholder("loggerId"))),
+);
+
 async function findRecordTime(
   db: DatabaseHandle,
   seriesId: number,
   seq: number,
 ): Promise<EpochSeconds | null> {
-  const [row] = await db.orm
-    .select({ recordedAt: readings.recordedAt })
-    .from(readings)
-    .where(and(eq(readings.seriesId, seriesId), eq(readings.seq, seq)));
+  const [row] = await selectRecordTime(db, { seriesId, seq });
   return row?.recordedAt ?? null;
 }
 
@@ -98,7 +113,8 @@ export async function saveHistoryBatch(
     summary.breachCount += breachCount;
   }
   await insertProvenance(db, loggerId, summary);
-  await updateLogger(db, loggerId, {
+  await updateResumePosition(db, {
+    loggerId,
     lastSeq: records.at(-1)?.seq ?? lastSeq,
     bookmark,
   });

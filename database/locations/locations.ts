@@ -1,10 +1,15 @@
 import { eq } from "drizzle-orm";
 
 import type { DatabaseHandle } from "@/database/connection";
+import { definePreparedQuery } from "@/database/preparedQuery";
 import { locations } from "@/database/schema";
 import type { Location } from "@/types/location.types";
 
 const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
+
+const selectLocations = definePreparedQuery((orm) =>
+  orm.select().from(locations),
+);
 
 export async function insertLocation(
   db: DatabaseHandle,
@@ -26,7 +31,7 @@ export async function findLocation(
 
 /** Ordered by name in the phone's locale, which SQLite's collations cannot do. */
 export async function listLocations(db: DatabaseHandle): Promise<Location[]> {
-  const rows = await db.orm.select().from(locations);
+  const rows = await selectLocations(db);
   return rows.sort((first, second) =>
     NAME_COLLATOR.compare(first.name, second.name),
   );

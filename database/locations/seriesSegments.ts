@@ -1,11 +1,13 @@
 // Resolves a location or a logger to the segments that every history query takes.
 // It runs for every live value and download batch, so its larger statements bypass Drizzle's query builder.
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import { CHANNELS } from "@/constants/channels";
 import { MAX_TIME, MIN_TIME } from "@/constants/time";
+import { JSON_VALUES } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
 import type { Series } from "@/database/loggers/loggers";
+import { definePreparedQuery } from "@/database/preparedQuery";
 import { placements } from "@/database/schema";
 import type { TimeRange } from "@/types/common.types";
 import type { Placement } from "@/types/location.types";
@@ -70,22 +72,33 @@ function addUnplacedPeriods(
   return periods.filter((period) => period.from < period.to);
 }
 
+const selectLocationPlacements = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(placements)
+    .where(eq(placements.locationId, sql.placeholder("locationId")))
+    .orderBy(placements.from),
+);
+
+const selectLoggerPlacements = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(placements)
+    .where(eq(placements.loggerId, sql.placeholder("loggerId")))
+    .orderBy(placements.from),
+);
+
 async function listPeriods(
   db: DatabaseHandle,
   scope: ReadingScope,
 ): Promise<LoggerPeriod[]> {
-  const condition =
-    scope.kind === "location"
-      ? eq(placements.locationId, scope.locationId)
-      : eq(placements.loggerId, scope.loggerId);
-  const rows = await db.orm
-    .select()
-    .from(placements)
-    .where(condition)
-    .orderBy(placements.from);
-  return scope.kind === "location"
-    ? rows
-    : addUnplacedPeriods(scope.loggerId, rows);
+  if (scope.kind === "location")
+    return selectLocationPlacements(db, { locationId: scope.locationId });
+  const { loggerId } = scope;
+  return addUnplacedPeriods(
+    loggerId,
+    await selectLoggerPlacements(db, { loggerId }),
+  );
 }
 
 /** Returns the enabled thresholds, keyed by series id. */
@@ -95,7 +108,8 @@ export async function getCurrentLimits(
 ): Promise<Map<number, SeriesLimits>> {
   const rows = await db.execute<LimitsRow>(
     `SELECT series_id, metric, min_value, max_value FROM thresholds
-     WHERE enabled AND series_id IN (${seriesIds.join()})`,
+     WHERE enabled AND series_id IN ${JSON_VALUES}`,
+    [JSON.stringify(seriesIds)],
   );
   const limitsBySeriesId = new Map<number, SeriesLimits>();
   for (const [seriesId, metric, min, max] of rows) {
@@ -118,8 +132,8 @@ async function listNamedSeries(
   const rows = await db.execute<NamedSeriesRow>(
     `SELECT series.id, logger_id, channel, nickname, model, serial
      FROM series JOIN loggers ON loggers.id = logger_id
-     WHERE logger_id IN (${loggerIds.map(() => "?").join()})`,
-    loggerIds,
+     WHERE logger_id IN ${JSON_VALUES}`,
+    [JSON.stringify(loggerIds)],
   );
   return rows.map(([id, loggerId, channel, nickname, model, serial]) => ({
     id,

@@ -1,13 +1,29 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import { LOGGER_MODELS } from "@/constants/loggerModels";
 import type { DatabaseHandle } from "@/database/connection";
+import { definePreparedQuery } from "@/database/preparedQuery";
 import { forgottenLoggers, loggers, series } from "@/database/schema";
 import type { Logger } from "@/types/logger.types";
 import { AppError } from "@/utils/errors";
 
 export type NewLogger = typeof loggers.$inferInsert;
 export type Series = typeof series.$inferSelect;
+
+const selectLogger = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(loggers)
+    .where(eq(loggers.id, sql.placeholder("loggerId"))),
+);
+
+const selectSeries = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(series)
+    .where(eq(series.loggerId, sql.placeholder("loggerId")))
+    .orderBy(series.id),
+);
 
 /** Inserts the logger and one series for each channel of its model. */
 export async function insertLogger(
@@ -33,10 +49,7 @@ export async function findLogger(
   db: DatabaseHandle,
   loggerId: string,
 ): Promise<Logger | null> {
-  const [logger] = await db.orm
-    .select()
-    .from(loggers)
-    .where(eq(loggers.id, loggerId));
+  const [logger] = await selectLogger(db, { loggerId });
   return logger ?? null;
 }
 
@@ -85,13 +98,9 @@ export async function deleteLogger(
     await db.orm.insert(forgottenLoggers).values({ serial: logger.serial });
 }
 
-export async function listSeries(
+export function listSeries(
   db: DatabaseHandle,
   loggerId: string,
 ): Promise<Series[]> {
-  return db.orm
-    .select()
-    .from(series)
-    .where(eq(series.loggerId, loggerId))
-    .orderBy(series.id);
+  return selectSeries(db, { loggerId });
 }

@@ -37,14 +37,15 @@ export async function getReadingPage(
   pageSize: number,
 ): Promise<ReadingPage> {
   const to = afterKey ? Math.min(range.to, afterKey.recordedAt + 1) : range.to;
-  const condition = afterKey
-    ? `(recorded_at, -series_id, seq) < (${afterKey.recordedAt}, ${-afterKey.seriesId}, ${afterKey.seq})`
-    : undefined;
+  const keyFilter = afterKey && {
+    condition: "(recorded_at, -series_id, seq) < (?, ?, ?)",
+    params: [afterKey.recordedAt, -afterKey.seriesId, afterKey.seq],
+  };
   // The extra reading shows whether another page follows.
   const results = await scanReadings(
     db,
     segments.map((segment) => clipToSegment({ from: range.from, to }, segment)),
-    { order: "DESC", limit: pageSize + 1, condition },
+    { order: "DESC", limit: pageSize + 1, ...keyFilter },
   );
   const candidates = results
     .flatMap((readings, index) =>

@@ -99,36 +99,32 @@ export function attachSegment(
   return { id, loggerId, channel, segment, ...reading };
 }
 
-const IS_IN_RANGE = `series_id = input.series_id
-  AND recorded_at >= input.from_time AND recorded_at < input.to_time`;
-
-function selectForEachRange<Result>(
-  db: DatabaseHandle,
-  ranges: SeriesRange[],
-  sql: string,
-  aggregate: string,
-): Promise<Result[]> {
-  return selectForEach<Result>(
-    db,
-    { inputColumns: "series_id, from_time, to_time", sql, aggregate },
-    ranges.map(({ seriesId, from, to }) => [seriesId, from, to]),
-  );
-}
-
 export interface ReadingScan {
   order?: "ASC" | "DESC";
   /** The maximum number of readings for each range. */
   limit?: number;
   /** An SQL condition on the columns of `readings`. */
   condition?: string;
+  /** The values of the parameters in `condition`. */
+  params?: number[];
 }
 
-function formatScanQuery(
-  columns: string,
-  { order = "ASC", limit = -1, condition = "TRUE" }: ReadingScan = {},
-): string {
-  return `SELECT ${columns} FROM readings WHERE ${IS_IN_RANGE} AND (${condition})
-          ORDER BY recorded_at ${order}, seq ${order} LIMIT ${limit}`;
+/** Returns `aggregate` over the given columns of the readings in each range, ordered by time and seq. */
+function scanRanges<Result>(
+  db: DatabaseHandle,
+  ranges: SeriesRange[],
+  { columns, aggregate }: { columns: string; aggregate: string },
+  { order = "ASC", limit = -1, condition = "TRUE", params }: ReadingScan = {},
+): Promise<Result[]> {
+  const sql = `SELECT ${columns} FROM readings
+    WHERE series_id = input.series_id AND (${condition})
+      AND recorded_at >= input.from_time AND recorded_at < input.to_time
+    ORDER BY recorded_at ${order}, seq ${order} LIMIT ${limit}`;
+  return selectForEach<Result>(
+    db,
+    { inputColumns: "series_id, from_time, to_time", sql, params, aggregate },
+    ranges.map(({ seriesId, from, to }) => [seriesId, from, to]),
+  );
 }
 
 /** Returns the rows of each range, ordered by time and seq, in one statement. */
@@ -137,13 +133,8 @@ export function scanReadingRows(
   ranges: SeriesRange[],
   scan?: ReadingScan,
 ): Promise<ReadingRow[][]> {
-  const sql = formatScanQuery(READING_COLUMNS, scan);
-  return selectForEachRange(
-    db,
-    ranges,
-    sql,
-    formatRowAggregate(READING_COLUMNS),
-  );
+  const aggregate = formatRowAggregate(READING_COLUMNS);
+  return scanRanges(db, ranges, { columns: READING_COLUMNS, aggregate }, scan);
 }
 
 /** Returns up to `limit` rows of `range` after `afterKey`, ordered by time and seq. */
@@ -154,12 +145,13 @@ export async function scanRowsAfter(
   limit: number,
 ): Promise<ReadingRow[]> {
   const from = Math.max(range.from, afterKey?.recordedAt ?? range.from);
-  const condition = afterKey
-    ? `recorded_at <> ${afterKey.recordedAt} OR seq > ${afterKey.seq}`
-    : undefined;
+  const keyFilter = afterKey && {
+    condition: "recorded_at <> ? OR seq > ?",
+    params: [afterKey.recordedAt, afterKey.seq],
+  };
   const [rows] = await scanReadingRows(db, [{ ...range, from }], {
     limit,
-    condition,
+    ...keyFilter,
   });
   return rows;
 }
@@ -171,8 +163,8 @@ export function scanReadingColumns<Columns>(
   columns: string[],
   scan: ReadingScan,
 ): Promise<Columns[]> {
-  const sql = formatScanQuery(columns.join(), scan);
-  return selectForEachRange(db, ranges, sql, formatColumnAggregate(columns));
+  const aggregate = formatColumnAggregate(columns);
+  return scanRanges(db, ranges, { columns: columns.join(), aggregate }, scan);
 }
 
 export async function scanReadings(
@@ -185,11 +177,11 @@ export async function scanReadings(
 }
 
 /** Counts the readings in each range, stopping at `maxCount`. */
-export async function countReadingsUpTo(
+export function countReadingsUpTo(
   db: DatabaseHandle,
   ranges: SeriesRange[],
   maxCount: number,
 ): Promise<number[]> {
-  const sql = `SELECT 1 FROM readings WHERE ${IS_IN_RANGE} LIMIT ${maxCount}`;
-  return selectForEachRange(db, ranges, sql, "json(count(*))");
+  const selection = { columns: "1", aggregate: "json(count(*))" };
+  return scanRanges(db, ranges, selection, { limit: maxCount });
 }

@@ -1,7 +1,7 @@
 // Every write to the readings table. Each recomputes the rollups it touches from the stored rows,
 // so repeating a write cannot count a reading twice.
 import { HOUR_SECONDS } from "@/constants/time";
-import { formatValuesClause } from "@/database/bulkSql";
+import { formatInputClause, JSON_VALUES } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
 import {
   encodeReading,
@@ -27,9 +27,10 @@ async function insertRows(
   if (rows.length === 0) return;
   // Without the WHERE clause, SQLite would parse ON as the start of a join constraint.
   await db.execute(
-    `INSERT INTO readings (series_id, ${READING_COLUMNS})
-     SELECT ${seriesId}, * FROM (${formatValuesClause(rows)}) WHERE TRUE
-     ON CONFLICT DO NOTHING`,
+    `${formatInputClause(READING_COLUMNS)}
+     INSERT INTO readings (series_id, ${READING_COLUMNS})
+     SELECT ?, * FROM input WHERE TRUE ON CONFLICT DO NOTHING`,
+    [JSON.stringify(rows), seriesId],
   );
 }
 
@@ -97,8 +98,8 @@ async function reconcileSpan(
   );
   if (coveredSeqs.size > 0) {
     await db.execute(
-      `DELETE FROM readings WHERE series_id = ? AND seq IN (${[...coveredSeqs].join()})`,
-      [seriesId],
+      `DELETE FROM readings WHERE series_id = ? AND seq IN ${JSON_VALUES}`,
+      [seriesId, JSON.stringify([...coveredSeqs])],
     );
   }
   const remainingReadings = readings.filter(({ seq }) => !coveredSeqs.has(seq));

@@ -3,7 +3,6 @@
 // share one integer, and counts and weights that follow from the runs are not stored.
 import type { EpochSeconds } from "@/types/common.types";
 import type { TimedValue } from "@/types/history.types";
-import type { SqlValue } from "@/types/ports.types";
 import type { Quantity } from "@/types/reading.types";
 import { getBucketIndex } from "@/utils/history/buckets";
 import { type ReadingRun, sumIntervals } from "@/utils/history/readingRuns";
@@ -64,12 +63,18 @@ export function unpackExtreme(packed: number, bucket: Bucket): TimedValue {
   };
 }
 
-function encodeRuns(runs: ReadingRun[], { start }: Bucket): string {
-  const runValues = runs.map(
-    (run) =>
-      `${run.firstTime - start},${run.lastTime - start},${run.readingCount},${run.intervalSeconds},${run.quantityMask}`,
-  );
-  return `[${runValues.join()}]`;
+function encodeRuns(runs: ReadingRun[], { start }: Bucket): number[] {
+  const values: number[] = [];
+  for (const run of runs) {
+    values.push(
+      run.firstTime - start,
+      run.lastTime - start,
+      run.readingCount,
+      run.intervalSeconds,
+      run.quantityMask,
+    );
+  }
+  return values;
 }
 
 function decodeRuns(values: number[], { start }: Bucket): ReadingRun[] {
@@ -87,13 +92,16 @@ function decodeRuns(values: number[], { start }: Bucket): ReadingRun[] {
 }
 
 /** Returns `level`, `runs` and the integer columns of a rollup that was built with all QUANTITIES. */
-export function encodeRollup(rollup: Rollup, level: number): SqlValue[] {
+export function encodeRollup(
+  rollup: Rollup,
+  level: number,
+): [level: number, ...RollupRow] {
   const bucketIndex = getBucketIndex(
     getRollupStart(rollup),
     LEVEL_SECONDS[level],
   );
   const bucket = getBucket(level, bucketIndex);
-  const row: SqlValue[] = [
+  const row: [number, ...RollupRow] = [
     level,
     encodeRuns(rollup.runs, bucket),
     bucketIndex,

@@ -1,6 +1,6 @@
 import { QUANTITIES } from "@/constants/quantities";
 import { HOUR_SECONDS } from "@/constants/time";
-import { formatRowAggregate, formatValuesClause } from "@/database/bulkSql";
+import { formatInputClause, formatRowAggregate } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
 import {
   type RangePart,
@@ -19,7 +19,6 @@ import {
   type RollupRow,
 } from "@/database/readings/rollupRows";
 import type { TimeRange } from "@/types/common.types";
-import type { SqlValue } from "@/types/ports.types";
 import type { NewReading, Quantity } from "@/types/reading.types";
 import { mergeByBucket, rollUpByBucket } from "@/utils/history/buckets";
 import { getRollupStart, type Rollup } from "@/utils/history/rollup";
@@ -79,13 +78,17 @@ async function deleteOverlappingRollups(
   seriesId: number,
   range: TimeRange,
 ): Promise<void> {
-  const conditions = LEVEL_SECONDS.map((seconds, level) => {
+  const conditions = LEVEL_SECONDS.map(
+    () =>
+      "(series_id = ? AND level = ? AND bucket_index >= ? AND bucket_index < ?)",
+  );
+  const params = LEVEL_SECONDS.flatMap((seconds, level) => {
     const { from, to } = expandToBuckets(range, seconds);
-    return `(series_id = ${seriesId} AND level = ${level}
-             AND bucket_index >= ${from / seconds} AND bucket_index < ${to / seconds})`;
+    return [seriesId, level, from / seconds, to / seconds];
   });
   await db.execute(
     `DELETE FROM reading_rollups WHERE ${conditions.join(" OR ")}`,
+    params,
   );
 }
 
@@ -113,7 +116,7 @@ export async function replaceRollups(
     laterRollups,
   );
 
-  const rows: SqlValue[][] = [];
+  const rows: [level: number, ...RollupRow][] = [];
   LEVEL_SECONDS.forEach((seconds, level) => {
     if (level > HOUR_LEVEL)
       rollups = mergeByBucket(rollups, seconds, QUANTITIES);
@@ -126,8 +129,10 @@ export async function replaceRollups(
 
   await deleteOverlappingRollups(db, seriesId, hours);
   if (rows.length === 0) return;
+  const columns = `level, runs, ${listIntegerColumns(QUANTITIES)}`;
   await db.execute(
-    `INSERT INTO reading_rollups (series_id, level, runs, ${listIntegerColumns(QUANTITIES)})
-     SELECT ${seriesId}, * FROM (${formatValuesClause(rows)})`,
+    `${formatInputClause(columns)}
+     INSERT INTO reading_rollups (series_id, ${columns}) SELECT ?, * FROM input`,
+    [JSON.stringify(rows), seriesId],
   );
 }

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
+import { createCachingConnection } from "@/database/statementCache";
 import type { SqlConnection, SqlValue } from "@/types/ports.types";
 
 const DATABASE_FILE_NAME = "stillgrain.db";
@@ -10,18 +11,16 @@ const DATABASE_FILE_NAME = "stillgrain.db";
  */
 export async function openSqliteConnection(): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_FILE_NAME);
-  return {
-    async execute(sql, params) {
-      const statement = await database.prepareAsync(sql);
-      try {
+  return createCachingConnection(async (sql) => {
+    const statement = await database.prepareAsync(sql);
+    return {
+      async execute(params) {
         const result = await statement.executeForRawResultAsync<
           Record<string, SqlValue>
         >([...params]);
-        return await result.getAllAsync();
-      } finally {
-        // sqlite3_finalize fails only after a failed step, and its rejection would replace that step's error.
-        await Promise.allSettled([statement.finalizeAsync()]);
-      }
-    },
-  };
+        return result.getAllAsync();
+      },
+      finalize: () => statement.finalizeAsync(),
+    };
+  });
 }

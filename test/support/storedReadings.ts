@@ -63,7 +63,7 @@ export async function assertRollupsMatchReadings(db: DatabaseHandle) {
       ),
     );
     const storedRows = await db.execute(
-      `SELECT level, runs, ${listIntegerColumns(QUANTITIES)} FROM reading_rollups
+      `SELECT level, trim(runs, '[]'), ${listIntegerColumns(QUANTITIES)} FROM reading_rollups
        WHERE series_id = ? ORDER BY level, bucket_index`,
       [seriesId],
     );
