@@ -1,7 +1,6 @@
 // Alerts as screens show them. An alert belongs to the placement that contains its start.
 import {
   and,
-  count,
   desc,
   eq,
   gte,
@@ -149,22 +148,20 @@ export function listOpenAlerts(
   );
 }
 
+/** Counts index ranges, one for each series of each placement, instead of joining every alert. */
 export async function countUnacknowledgedAlerts(
   db: DatabaseHandle,
 ): Promise<AlertCounts> {
-  const rows = await db.orm
-    .select({ locationId: placements.locationId, alertCount: count() })
-    .from(alertEvents)
-    .innerJoin(series, SERIES_JOIN)
-    .leftJoin(placements, PLACEMENT_JOIN)
-    .where(isNull(alertEvents.acknowledgedSpan))
-    .groupBy(placements.locationId);
-  const counts: AlertCounts = { totalCount: 0, countByLocationId: {} };
-  for (const { locationId, alertCount } of rows) {
-    counts.totalCount += alertCount;
-    if (locationId !== null) counts.countByLocationId[locationId] = alertCount;
-  }
-  return counts;
+  const countQuery =
+    "SELECT count(*) FROM alert_events WHERE acknowledged_span IS NULL";
+  const [[totalCount]] = await db.execute<[number]>(countQuery);
+  const locationCounts = await db.execute<[locationId: string, number]>(
+    `SELECT location_id,
+            sum((${countQuery} AND series_id = series.id AND occurred_at >= from_time AND occurred_at < to_time)) AS alert_count
+     FROM placements JOIN series USING (logger_id)
+     GROUP BY location_id HAVING alert_count > 0`,
+  );
+  return { totalCount, countByLocationId: Object.fromEntries(locationCounts) };
 }
 
 function createAcknowledgedSpan(now: EpochSeconds): SQL {

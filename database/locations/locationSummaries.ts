@@ -1,5 +1,5 @@
 // What the Locations and Location Detail screens show. No statement here scans history.
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { MAX_TIME } from "@/constants/time";
 import {
@@ -13,6 +13,7 @@ import {
   type PlacedLogger,
 } from "@/database/locations/placements";
 import { resolveSegments } from "@/database/locations/seriesSegments";
+import { definePreparedQuery } from "@/database/preparedQuery";
 import { getLatestReadings } from "@/database/readings/readingLookups";
 import { loggers, placements } from "@/database/schema";
 import type { AlertEvent } from "@/types/alert.types";
@@ -36,6 +37,18 @@ export interface LocationDetail extends LocationSummary {
   openAlerts: AlertEvent[];
 }
 
+const selectLoggers = definePreparedQuery((orm) =>
+  orm.select().from(loggers).orderBy(loggers.addedAt),
+);
+
+const selectOpenPlacements = definePreparedQuery((orm) =>
+  orm
+    .select()
+    .from(placements)
+    .where(eq(placements.to, MAX_TIME))
+    .orderBy(placements.id),
+);
+
 async function listSensors(
   db: DatabaseHandle,
   openPlacements: Placement[],
@@ -50,37 +63,34 @@ async function listSensors(
 
 /** Runs the same number of statements for any number of locations and loggers. */
 export async function getHomeSummary(db: DatabaseHandle): Promise<HomeSummary> {
-  const locations = await listLocations(db);
-  const rows = await db.orm
-    .select({ logger: loggers, placement: placements })
-    .from(loggers)
-    .leftJoin(
-      placements,
-      and(eq(placements.loggerId, loggers.id), eq(placements.to, MAX_TIME)),
-    )
-    .orderBy(placements.id, loggers.addedAt);
-  const sensors = await listSensors(
-    db,
-    rows.flatMap((row) => row.placement ?? []),
-  );
   const alertCounts = await countUnacknowledgedAlerts(db);
+  const summariesById = new Map<string | null, LocationSummary>();
+  for (const location of await listLocations(db)) {
+    summariesById.set(location.id, {
+      location,
+      loggers: [],
+      sensors: [],
+      unacknowledgedCount: alertCounts.countByLocationId[location.id] ?? 0,
+    });
+  }
 
-  function listLoggersAt(locationId: string | undefined): Logger[] {
-    return rows
-      .filter((row) => row.placement?.locationId === locationId)
-      .map((row) => row.logger);
+  const openPlacements = await selectOpenPlacements(db);
+  for (const sensor of await listSensors(db, openPlacements))
+    summariesById.get(sensor.segment.locationId)?.sensors.push(sensor);
+
+  const allLoggers = await selectLoggers(db);
+  const unassignedLoggers = new Map(
+    allLoggers.map((logger) => [logger.id, logger]),
+  );
+  for (const { loggerId, locationId } of openPlacements) {
+    const logger = unassignedLoggers.get(loggerId);
+    if (logger) summariesById.get(locationId)?.loggers.push(logger);
+    unassignedLoggers.delete(loggerId);
   }
 
   return {
-    summaries: locations.map((location) => ({
-      location,
-      loggers: listLoggersAt(location.id),
-      sensors: sensors.filter(
-        ({ segment }) => segment.locationId === location.id,
-      ),
-      unacknowledgedCount: alertCounts.countByLocationId[location.id] ?? 0,
-    })),
-    unassignedLoggers: listLoggersAt(undefined),
+    summaries: [...summariesById.values()],
+    unassignedLoggers: [...unassignedLoggers.values()],
     unacknowledgedCount: alertCounts.totalCount,
   };
 }

@@ -114,13 +114,12 @@ export async function getCurrentLimits(
   const limitsBySeriesId = new Map<number, SeriesLimits>();
   for (const [seriesId, metric, min, max] of rows) {
     if (min === null && max === null) continue;
-    limitsBySeriesId.set(seriesId, {
-      ...limitsBySeriesId.get(seriesId),
-      [metric]: {
-        min: min === null ? null : fromHundredths(min),
-        max: max === null ? null : fromHundredths(max),
-      },
-    });
+    const limits = limitsBySeriesId.get(seriesId) ?? {};
+    limits[metric] = {
+      min: min === null ? null : fromHundredths(min),
+      max: max === null ? null : fromHundredths(max),
+    };
+    limitsBySeriesId.set(seriesId, limits);
   }
   return limitsBySeriesId;
 }
