@@ -1,5 +1,9 @@
 import { type DatabaseHandle, runTransaction } from "@/database/connection";
 import migrations from "@/database/migrations/bundle.json";
+import {
+  listSeriesWithoutRollups,
+  rebuildSeriesRollups,
+} from "@/database/readings/rollupWrites";
 import { AppError } from "@/utils/errors";
 
 export const SCHEMA_VERSION: number = migrations.length;
@@ -19,4 +23,7 @@ export async function migrateDatabase(db: DatabaseHandle): Promise<void> {
       await db.execute(`PRAGMA user_version = ${index + 1}`);
     });
   }
+  // A migration that changes the rollups deletes them. Checking on every open also resumes an interrupted rebuild.
+  for (const seriesId of await listSeriesWithoutRollups(db))
+    await runTransaction(db, () => rebuildSeriesRollups(db, seriesId));
 }

@@ -1,5 +1,5 @@
 // Reads only what a plot needs, which takes a third of the time that whole readings or rollups do.
-import { formatColumnAggregate } from "@/database/bulkSql";
+import { formatColumnAggregate, formatRowAggregate } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
 import {
   type RangePart,
@@ -15,20 +15,18 @@ import {
 import {
   type Bucket,
   COLUMN_PREFIXES,
+  decodeRuns,
   getBucket,
   unpackExtreme,
 } from "@/database/readings/rollupRows";
-import { listRollups } from "@/database/readings/rollups";
 import type { TimeRange } from "@/types/common.types";
 import type { TimedValue } from "@/types/history.types";
 import type { Quantity } from "@/types/reading.types";
 import {
-  isGap,
   listGapsBetween,
   listRunsWithQuantity,
   type ReadingRun,
 } from "@/utils/history/readingRuns";
-import { mergeRollups } from "@/utils/history/rollup";
 import {
   expandToBuckets,
   LEVEL_SECONDS,
@@ -43,9 +41,10 @@ export interface PlotData {
   gaps: TimeRange[];
 }
 
+const VALUE_COLUMNS = ["recorded_at", "temp_c", "rh"];
+
 type ValueColumns = [
   times: number[],
-  intervals: number[],
   temps: (number | null)[],
   rhs: (number | null)[],
 ];
@@ -55,37 +54,26 @@ type ExtremeColumns = [
   ...packedExtremes: (number | null)[][],
 ];
 
-function createPlotData(
-  [times, intervals, temps, rhs]: ValueColumns,
+/** Returns the points of each quantity. */
+function listPoints(
+  [times, temps, rhs]: ValueColumns,
   quantities: readonly Quantity[],
-): PlotData[] {
-  const measurements = temps.map((temp, index) => {
-    const rh = rhs[index];
-    return {
+): TimedValue[][] {
+  const pointsByQuantity = quantities.map((): TimedValue[] => []);
+  for (let rowIndex = 0; rowIndex < times.length; rowIndex++) {
+    const temp = temps[rowIndex];
+    const rh = rhs[rowIndex];
+    const measurement = {
       tempC: temp === null ? null : fromHundredths(temp),
       rh: rh === null ? null : fromHundredths(rh),
     };
-  });
-  return quantities.map((quantity) => {
-    const points: TimedValue[] = [];
-    const gaps: TimeRange[] = [];
-    let previousTime = 0;
-    let previousInterval = 0;
-    for (let index = 0; index < times.length; index++) {
-      const time = times[index];
-      const value = getQuantityValue(measurements[index], quantity);
-      if (value === null) continue;
-      if (
-        points.length > 0 &&
-        isGap(time - previousTime, previousInterval, intervals[index])
-      )
-        gaps.push({ from: previousTime + previousInterval, to: time });
-      points.push({ time, value });
-      previousTime = time;
-      previousInterval = intervals[index];
+    for (let index = 0; index < quantities.length; index++) {
+      const value = getQuantityValue(measurement, quantities[index]);
+      if (value !== null)
+        pointsByQuantity[index].push({ time: times[rowIndex], value });
     }
-    return { points, gaps };
-  });
+  }
+  return pointsByQuantity;
 }
 
 function listExtremes(
@@ -107,19 +95,18 @@ function listExtremes(
   return points;
 }
 
-/** Has a point for every value. */
-export async function readRawPlotData(
+async function readValues(
   db: DatabaseHandle,
-  ranges: SeriesRange[],
+  parts: RangePart[],
   quantities: readonly Quantity[],
-): Promise<PlotData[][]> {
+): Promise<TimedValue[][][]> {
   const results = await scanReadingColumns<ValueColumns>(
     db,
-    ranges,
-    ["recorded_at", "interval_seconds", "temp_c", "rh"],
+    parts,
+    VALUE_COLUMNS,
     { condition: IS_NOT_ERROR_CODE },
   );
-  return results.map((columns) => createPlotData(columns, quantities));
+  return results.map((columns) => listPoints(columns, quantities));
 }
 
 async function readExtremes(
@@ -151,27 +138,36 @@ async function listSurroundingRuns(
   db: DatabaseHandle,
   ranges: SeriesRange[],
 ): Promise<ReadingRun[][]> {
-  const expandedRanges = ranges.map((range) => ({
-    ...range,
+  const parts = ranges.map((range) => ({
+    seriesId: range.seriesId,
+    level: TOP_LEVEL,
     ...expandToBuckets(range, LEVEL_SECONDS[TOP_LEVEL]),
   }));
-  const results = await listRollups(db, expandedRanges, []);
-  return results.map((rollups) => mergeRollups(rollups, []).runs);
+  const results = await scanRollups<
+    [bucketIndex: number, runValues: number[]][]
+  >(
+    db,
+    parts,
+    "bucket_index, runs",
+    formatRowAggregate("bucket_index, json(runs)"),
+  );
+  return results.map((rows) =>
+    rows.flatMap(([bucketIndex, runValues]) =>
+      decodeRuns(runValues, getBucket(TOP_LEVEL, bucketIndex)),
+    ),
+  );
 }
 
-/** Has the extremes of each rollup of at most the range's entry in `levels`, and every value at the range's edges. */
-export async function readRollupPlotData(
+/** Has the extremes of each rollup of at most the range's entry in `levels`, and every value where no such rollup fits. */
+export async function readPlotData(
   db: DatabaseHandle,
   ranges: SeriesRange[],
   levels: number[],
   quantities: readonly Quantity[],
 ): Promise<PlotData[][]> {
   const results = await readParts(
-    ranges.map((range, index) => splitIntoParts(range, levels[index])),
-    async (parts) => {
-      const rawResults = await readRawPlotData(db, parts, quantities);
-      return rawResults.map((result) => result.map(({ points }) => points));
-    },
+    await splitIntoParts(db, ranges, levels),
+    (parts) => readValues(db, parts, quantities),
     (parts) => readExtremes(db, parts, quantities),
   );
   const runsByRange = await listSurroundingRuns(db, ranges);

@@ -3,7 +3,8 @@ import { HOUR_SECONDS } from "@/constants/time";
 import type { DatabaseHandle } from "@/database/connection";
 import {
   clipToSegment,
-  scanReadings,
+  IS_NOT_ERROR_CODE,
+  scanReadingColumns,
   type SeriesRange,
 } from "@/database/readings/readingRows";
 import { listRollups } from "@/database/readings/rollups";
@@ -16,11 +17,21 @@ import type { Rollup } from "@/utils/history/rollup";
 import {
   expandToBuckets,
   HOUR_LEVEL,
+  isDense,
   TOP_LEVEL,
 } from "@/utils/history/rollupLevels";
+import { fromHundredths } from "@/utils/units";
 
-// Bounds one statement's result: 250 days have 6,000 hours, and 250 hours 15,000 readings at 1 min.
+// Bounds one statement's result: 250 rollups hold about 1,000 finer ones, or 15,000 readings at 1 min.
 const ROLLUPS_PER_CHUNK = 250;
+
+const METRIC_COLUMNS: Record<Metric, string> = { tempC: "temp_c", rh: "rh" };
+
+type ValueColumns = [
+  times: number[],
+  hundredths: number[],
+  intervals: number[],
+];
 
 interface Descent {
   db: DatabaseHandle;
@@ -45,21 +56,35 @@ function listMixedRanges(
     });
 }
 
-async function addHourRollups(
+function addValues(
+  accumulator: LimitAccumulator,
+  [times, hundredths, intervals]: ValueColumns,
+): void {
+  for (let index = 0; index < times.length; index++)
+    accumulator.addValue(
+      times[index],
+      fromHundredths(hundredths[index]),
+      intervals[index],
+    );
+}
+
+/** Adds each rollup whole or, where it is mixed, its readings. */
+async function addRollupsOrReadings(
   descent: Descent,
   rollups: Rollup[],
 ): Promise<void> {
   const { db, accumulator } = descent;
-  const mixedReadings = await scanReadings(
+  const column = METRIC_COLUMNS[accumulator.metric];
+  const mixedValues = await scanReadingColumns<ValueColumns>(
     db,
     listMixedRanges(descent, rollups),
+    ["recorded_at", column, "interval_seconds"],
+    { condition: `${column} IS NOT NULL AND ${IS_NOT_ERROR_CODE}` },
   );
   let mixedIndex = 0;
   for (const rollup of rollups) {
     if (accumulator.canAddRollup(rollup)) accumulator.addRollup(rollup);
-    else
-      for (const reading of mixedReadings[mixedIndex++])
-        accumulator.addReading(reading);
+    else addValues(accumulator, mixedValues[mixedIndex++]);
   }
 }
 
@@ -72,8 +97,12 @@ async function addRollups(
   const { db, accumulator } = descent;
   for (let index = 0; index < rollups.length; index += ROLLUPS_PER_CHUNK) {
     const chunk = rollups.slice(index, index + ROLLUPS_PER_CHUNK);
-    if (level === HOUR_LEVEL) {
-      await addHourRollups(descent, chunk);
+    const needsFinerRollups = chunk.some(
+      (rollup) =>
+        isDense(rollup.readingCount) && !accumulator.canAddRollup(rollup),
+    );
+    if (level === HOUR_LEVEL || !needsFinerRollups) {
+      await addRollupsOrReadings(descent, chunk);
       continue;
     }
     const finerRollups = await listRollups(

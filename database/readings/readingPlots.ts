@@ -1,9 +1,5 @@
 import type { DatabaseHandle } from "@/database/connection";
-import {
-  type PlotData,
-  readRawPlotData,
-  readRollupPlotData,
-} from "@/database/readings/plotData";
+import { type PlotData, readPlotData } from "@/database/readings/plotData";
 import {
   clipToSegment,
   countReadingsUpTo,
@@ -34,20 +30,20 @@ function exceedsPointLimit(
 }
 
 /** A series with few enough readings is read raw on any axis, so that each of them is plotted. */
-async function readPlotData(
+async function readAtPlotLevel(
   db: DatabaseHandle,
   ranges: SeriesRange[],
   axis: TimeRange,
   quantities: readonly Quantity[],
 ): Promise<PlotData[][]> {
   const level = choosePlotLevel(axis);
-  if (level === RAW_LEVEL) return readRawPlotData(db, ranges, quantities);
-  const results = await readRollupPlotData(
+  const results = await readPlotData(
     db,
     ranges,
     ranges.map(() => level),
     quantities,
   );
+  if (level === RAW_LEVEL) return results;
   // Each point is a reading, so enough points prove a series dense without counting its rows.
   const pointCounts = results.map(([{ points }]) => points.length);
   if (
@@ -62,7 +58,7 @@ async function readPlotData(
     exceedsPointLimit(seriesId, ranges, counts) ? level : RAW_LEVEL,
   );
   if (!levels.includes(RAW_LEVEL)) return results;
-  return readRollupPlotData(db, ranges, levels, quantities);
+  return readPlotData(db, ranges, levels, quantities);
 }
 
 /** Returns the lines of one quantity for each range. */
@@ -93,7 +89,7 @@ export async function getSegmentPlots(
   quantities: readonly Quantity[],
 ): Promise<SegmentPlot[]> {
   const ranges = segments.map((segment) => clipToSegment(axis, segment));
-  const results = await readPlotData(db, ranges, axis, quantities);
+  const results = await readAtPlotLevel(db, ranges, axis, quantities);
   const plots = segments.map((segment): SegmentPlot => ({
     segment,
     lines: {},

@@ -1,62 +1,58 @@
-// Every write to the readings table. Each recomputes the rollups it touches from the stored rows,
-// so repeating a write cannot count a reading twice.
-import { HOUR_SECONDS } from "@/constants/time";
-import { formatInputClause, JSON_VALUES } from "@/database/bulkSql";
+// Every write to the readings table. Each replaces the rollups that it touches.
+import { formatValuesClause, JSON_VALUES } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
 import {
+  decodeReading,
   encodeReading,
   READING_COLUMNS,
   type ReadingRow,
-  scanReadings,
+  scanReadingRows,
   type SeriesRange,
 } from "@/database/readings/readingRows";
-import { replaceRollups } from "@/database/readings/rollups";
+import {
+  expandToBaseBuckets,
+  rebuildRollups,
+  replaceRollups,
+} from "@/database/readings/rollupWrites";
 import type { TimeRange } from "@/types/common.types";
+import type { StoredReading } from "@/types/history.types";
 import type { NewReading, TimedMeasurement } from "@/types/reading.types";
 import { listCoveredLiveReadings } from "@/utils/history/liveReadings";
 import { MAX_STEP_SECONDS } from "@/utils/history/readingRuns";
-import { expandToBuckets } from "@/utils/history/rollupLevels";
 import { splitWhere } from "@/utils/splitWhere";
 
-/** Skips a row whose seq the series already has. */
-async function insertRows(
-  db: DatabaseHandle,
-  seriesId: number,
-  rows: ReadingRow[],
-): Promise<void> {
-  if (rows.length === 0) return;
-  // Without the WHERE clause, SQLite would parse ON as the start of a join constraint.
-  await db.execute(
-    `${formatInputClause(READING_COLUMNS)}
-     INSERT INTO readings (series_id, ${READING_COLUMNS})
-     SELECT ?, * FROM input WHERE TRUE ON CONFLICT DO NOTHING`,
-    [JSON.stringify(rows), seriesId],
+function sortByTimeAndSeq(rows: ReadingRow[]): ReadingRow[] {
+  return [...rows].sort(
+    (first, second) => first[0] - second[0] || first[1] - second[1],
   );
 }
 
-/** Returns the spans that `rows` occupy, so that a jump in their times does not rebuild the history between. */
-function listOccupiedSpans(rows: ReadingRow[]): TimeRange[] {
-  const times = rows
-    .map((row) => row[0])
-    .sort((first, second) => first - second);
+/** Sorts `rows` and splits them at each jump in their times, so that the history between is not rebuilt. */
+function splitAtTimeJumps(rows: ReadingRow[]): ReadingRow[][] {
   return splitWhere(
-    times,
-    (time, nextTime) => nextTime - time > MAX_STEP_SECONDS,
-  ).map((group) => ({ from: group[0], to: group[group.length - 1] + 1 }));
+    sortByTimeAndSeq(rows),
+    (row, nextRow) => nextRow[0] - row[0] > MAX_STEP_SECONDS,
+  );
 }
 
-function expandToHours(seriesId: number, span: TimeRange): SeriesRange {
-  return { seriesId, ...expandToBuckets(span, HOUR_SECONDS) };
+function getRowSpan(sortedRows: ReadingRow[]): TimeRange {
+  const [firstTime] = sortedRows[0];
+  const [lastTime] = sortedRows[sortedRows.length - 1];
+  return { from: firstTime, to: lastTime + 1 };
 }
 
-async function rebuildRollups(
+/** Returns all the readings that `range` then holds, without reading `rows` back. A repeated seq fails the insert. */
+async function insertIntoRange(
   db: DatabaseHandle,
-  seriesId: number,
-  span: TimeRange,
-): Promise<void> {
-  const hours = expandToHours(seriesId, span);
-  const [readings] = await scanReadings(db, [hours]);
-  await replaceRollups(db, hours, readings);
+  range: SeriesRange,
+  rows: ReadingRow[],
+): Promise<StoredReading[]> {
+  const [storedRows] = await scanReadingRows(db, [range]);
+  await db.execute(
+    `INSERT INTO readings (series_id, ${READING_COLUMNS})
+     SELECT ${range.seriesId}, * FROM (${formatValuesClause(rows)})`,
+  );
+  return sortByTimeAndSeq(storedRows.concat(rows)).map(decodeReading);
 }
 
 /** Extends `span` to the nearest downloaded reading on each side that could continue it without a gap. */
@@ -84,38 +80,71 @@ async function extendToAdjacentDownloads(
   };
 }
 
-/** Deletes the live readings around `span` that downloaded ones cover, and rebuilds the rollups there. */
-async function reconcileSpan(
+/** Deletes the live readings that downloaded ones among `readings` cover, and returns the others. */
+async function deleteCoveredLiveReadings(
   db: DatabaseHandle,
   seriesId: number,
-  span: TimeRange,
-): Promise<void> {
-  const extendedSpan = await extendToAdjacentDownloads(db, seriesId, span);
-  const hours = expandToHours(seriesId, extendedSpan);
-  const [readings] = await scanReadings(db, [hours]);
+  readings: StoredReading[],
+): Promise<StoredReading[]> {
   const coveredSeqs = new Set(
     listCoveredLiveReadings(readings).map(({ seq }) => seq),
   );
-  if (coveredSeqs.size > 0) {
-    await db.execute(
-      `DELETE FROM readings WHERE series_id = ? AND seq IN ${JSON_VALUES}`,
-      [seriesId, JSON.stringify([...coveredSeqs])],
-    );
-  }
-  const remainingReadings = readings.filter(({ seq }) => !coveredSeqs.has(seq));
-  await replaceRollups(db, hours, remainingReadings);
+  if (coveredSeqs.size === 0) return readings;
+  await db.execute(
+    `DELETE FROM readings WHERE series_id = ? AND seq IN ${JSON_VALUES}`,
+    [seriesId, JSON.stringify([...coveredSeqs])],
+  );
+  return readings.filter(({ seq }) => !coveredSeqs.has(seq));
 }
 
-/** Inserts a batch, in any order, in place of the live readings that it covers. */
+/** `sortedRows` is one group of splitAtTimeJumps. */
+async function saveRows(
+  db: DatabaseHandle,
+  seriesId: number,
+  sortedRows: ReadingRow[],
+): Promise<void> {
+  const span = await extendToAdjacentDownloads(
+    db,
+    seriesId,
+    getRowSpan(sortedRows),
+  );
+  const range = expandToBaseBuckets(seriesId, span);
+  const readings = await insertIntoRange(db, range, sortedRows);
+  const remainingReadings = await deleteCoveredLiveReadings(
+    db,
+    seriesId,
+    readings,
+  );
+  await replaceRollups(db, range, remainingReadings);
+}
+
+async function omitStoredReadings(
+  db: DatabaseHandle,
+  seriesId: number,
+  readings: NewReading[],
+): Promise<NewReading[]> {
+  if (readings.length === 0) return readings;
+  const minSeq = readings.reduce(
+    (seq, reading) => Math.min(seq, reading.seq),
+    Infinity,
+  );
+  const rows = await db.execute<[number]>(
+    "SELECT seq FROM readings WHERE series_id = ? AND seq >= ?",
+    [seriesId, minSeq],
+  );
+  const storedSeqs = new Set(rows.flat());
+  return readings.filter(({ seq }) => !storedSeqs.has(seq));
+}
+
+/** Inserts a batch, in any order, in place of the live readings that it covers. Skips a seq that the series already has. */
 export async function saveDownloadedReadings(
   db: DatabaseHandle,
   seriesId: number,
   readings: NewReading[],
 ): Promise<void> {
-  const rows = readings.map(encodeReading);
-  await insertRows(db, seriesId, rows);
-  for (const span of listOccupiedSpans(rows))
-    await reconcileSpan(db, seriesId, span);
+  const newReadings = await omitStoredReadings(db, seriesId, readings);
+  for (const rows of splitAtTimeJumps(newReadings.map(encodeReading)))
+    await saveRows(db, seriesId, rows);
 }
 
 /** Stores the measurement unless a download covers it or another live reading lies less than `intervalSeconds` from it. */
@@ -146,8 +175,7 @@ export async function saveLiveReading(
     intervalSeconds,
     isTimeEstimated: false,
   };
-  await insertRows(db, seriesId, [encodeReading(reading)]);
-  await reconcileSpan(db, seriesId, { from: recordedAt, to: recordedAt + 1 });
+  await saveRows(db, seriesId, [encodeReading(reading)]);
 }
 
 /** Inserts rows exactly as given. A restore calls this once for each chunk of a few thousand rows. */
@@ -156,9 +184,14 @@ export async function restoreReadingRows(
   seriesId: number,
   rows: ReadingRow[],
 ): Promise<void> {
-  await insertRows(db, seriesId, rows);
-  for (const span of listOccupiedSpans(rows))
-    await rebuildRollups(db, seriesId, span);
+  for (const sortedRows of splitAtTimeJumps(rows)) {
+    const range = expandToBaseBuckets(seriesId, getRowSpan(sortedRows));
+    await replaceRollups(
+      db,
+      range,
+      await insertIntoRange(db, range, sortedRows),
+    );
+  }
 }
 
 export async function deleteReadings(

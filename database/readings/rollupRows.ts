@@ -1,6 +1,5 @@
-// The stored form of a rollup. There is an hour rollup for every four readings at the default
-// interval, so it is packed: times are offsets from the bucket's start, an extreme and its offset
-// share one integer, and counts and weights that follow from the runs are not stored.
+// The stored form of a rollup. It is packed: times are offsets from the bucket's start, an extreme
+// and its offset share one integer, and counts and weights that follow from the runs are not stored.
 import type { EpochSeconds } from "@/types/common.types";
 import type { TimedValue } from "@/types/history.types";
 import type { Quantity } from "@/types/reading.types";
@@ -30,6 +29,8 @@ export type RollupRow = [
   timeEstimatedCount: number,
   ...aggregateValues: (number | null)[],
 ];
+
+export type StoredRollupRow = [level: number, ...RollupRow];
 
 export interface Bucket {
   start: EpochSeconds;
@@ -77,7 +78,7 @@ function encodeRuns(runs: ReadingRun[], { start }: Bucket): number[] {
   return values;
 }
 
-function decodeRuns(values: number[], { start }: Bucket): ReadingRun[] {
+export function decodeRuns(values: number[], { start }: Bucket): ReadingRun[] {
   const runs: ReadingRun[] = [];
   for (let index = 0; index < values.length; index += VALUES_PER_RUN) {
     runs.push({
@@ -91,17 +92,14 @@ function decodeRuns(values: number[], { start }: Bucket): ReadingRun[] {
   return runs;
 }
 
-/** Returns `level`, `runs` and the integer columns of a rollup that was built with all QUANTITIES. */
-export function encodeRollup(
-  rollup: Rollup,
-  level: number,
-): [level: number, ...RollupRow] {
+/** `rollup` was built with all QUANTITIES. */
+export function encodeRollup(rollup: Rollup, level: number): StoredRollupRow {
   const bucketIndex = getBucketIndex(
     getRollupStart(rollup),
     LEVEL_SECONDS[level],
   );
   const bucket = getBucket(level, bucketIndex);
-  const row: [number, ...RollupRow] = [
+  const row: StoredRollupRow = [
     level,
     encodeRuns(rollup.runs, bucket),
     bucketIndex,

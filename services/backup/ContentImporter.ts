@@ -125,7 +125,6 @@ export class ContentImporter {
     }
   }
 
-  /** Also detects a repeated seq, which restoreReadingRows skips. */
   private async assertCountsMatch({ summary }: BackupManifest): Promise<void> {
     const restoredSummary = await getDataSummary(this.db);
     for (const field of COUNT_FIELDS) {

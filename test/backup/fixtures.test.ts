@@ -25,7 +25,10 @@ import {
 } from "@/test/fixtures/fixtureNames";
 import { parseTime } from "@/test/support/databaseFixtures";
 import { openSqlJsConnection } from "@/test/support/sqlJsConnection";
-import { listStoredReadings } from "@/test/support/storedReadings";
+import {
+  assertRollupsMatchReadings,
+  listStoredReadings,
+} from "@/test/support/storedReadings";
 
 const fileNames = readdirSync(FIXTURES_DIRECTORY);
 const backupNames = fileNames.filter((name) => name.endsWith(".stillgrain"));
@@ -130,6 +133,10 @@ describe.each([...backupNames, ...databaseNames])("%s holds", (fileName) => {
         rh: { min: { value: 41.25 }, max: { value: 100 }, mean: 62.1875 },
       },
     });
+  });
+
+  test("rollups of the current levels", async () => {
+    await expect(assertRollupsMatchReadings(db)).resolves.toBeUndefined();
   });
 
   test("the threshold", async () => {

@@ -40,6 +40,21 @@ describe("getSegmentPlots", () => {
     expect(points).toContainEqual({ time: getReadingTime(10_002), value: 12 });
   });
 
+  it("keeps the spikes of a week whose interval changes from sparse to dense and back", async () => {
+    const readings = [900, 60, 900].flatMap((intervalSeconds, day) =>
+      createReadings(
+        repeatValue(40, DAY_SECONDS / intervalSeconds).with(50, 80 + day),
+        {
+          from: START_TIME + day * DAY_SECONDS,
+          intervalSeconds,
+        },
+      ),
+    );
+    const { rhLines } = await plotSeries(readings, 7);
+    const values = rhLines.flat().map(({ value }) => value);
+    expect(values.filter((value) => value > 40)).toEqual([80, 81, 82]);
+  });
+
   it.each([1, 30])(
     "plots all of 500 readings on an axis of %d days",
     async (dayCount) => {
@@ -74,14 +89,14 @@ describe("getSegmentPlots", () => {
     expect(rhLines.map((line) => line.length)).toEqual([1, 1, 1]);
   });
 
-  it("draws a flat series as one line from its first hour to its last", async () => {
+  it("draws a flat series as one line from its first bucket to its last", async () => {
     const { rhLines } = await plotSeries(
       createReadings(repeatValue(45, 2880)),
       30,
     );
-    const lastHour = createAxis(30).to - HOUR_SECONDS;
+    const lastBucketStart = createAxis(30).to - 4 * HOUR_SECONDS;
     expect(rhLines.map((line) => [line[0].time, line.at(-1)?.time])).toEqual([
-      [START_TIME, lastHour],
+      [START_TIME, lastBucketStart],
     ]);
   });
 

@@ -1,3 +1,5 @@
+import { eq } from "drizzle-orm";
+
 import { ALL_TIME, DAY_SECONDS, MIN_TIME } from "@/constants/time";
 import { getLatestReadings } from "@/database/readings/readingLookups";
 import { encodeReading } from "@/database/readings/readingRows";
@@ -6,6 +8,7 @@ import {
   deleteReadings,
   restoreReadingRows,
 } from "@/database/readings/readingWrites";
+import { readingRollups } from "@/database/schema";
 import {
   createReadings,
   getReadingTime,
@@ -15,6 +18,7 @@ import {
   START_TIME,
 } from "@/test/readings/seriesFixture";
 import { assertRollupsMatchReadings } from "@/test/support/storedReadings";
+import { HOUR_LEVEL } from "@/utils/history/rollupLevels";
 
 async function listLiveTimes(series: Awaited<ReturnType<typeof openSeries>>) {
   const readings = await series.listReadings();
@@ -72,6 +76,33 @@ describe("saveDownloadedReadings", () => {
     ]);
     expect(await series.listReadings()).toMatchObject([reading]);
     await assertRollupsMatchReadings(series.db);
+  });
+
+  it("refuses a batch that repeats a seq within itself", async () => {
+    const [reading] = createReadings([45]);
+    const series = await openSeries();
+    await expect(
+      series.saveDownload([
+        reading,
+        { ...reading, recordedAt: getReadingTime(1) },
+      ]),
+    ).rejects.toThrow("UNIQUE constraint");
+    expect(await series.listReadings()).toEqual([]);
+  });
+
+  it("adds hour rollups when a second batch makes their bucket dense", async () => {
+    const readings = createReadings(repeatValue(45, 48), {
+      intervalSeconds: 300,
+    });
+    const series = await openSeries(readings.slice(0, 24));
+    const countHourRollups = () =>
+      series.db.orm.$count(
+        readingRollups,
+        eq(readingRollups.level, HOUR_LEVEL),
+      );
+    const sparseCount = await countHourRollups();
+    await series.saveDownload(readings.slice(24));
+    expect([sparseCount, await countHourRollups()]).toEqual([0, 4]);
   });
 
   it("keeps two records that share a time", async () => {

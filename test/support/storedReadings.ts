@@ -11,8 +11,13 @@ import {
 import type { TimeRange } from "@/types/common.types";
 import type { StoredReading } from "@/types/history.types";
 import type { SeriesSegment } from "@/types/reading.types";
-import { rollUpByBucket } from "@/utils/history/buckets";
-import { LEVEL_SECONDS } from "@/utils/history/rollupLevels";
+import { groupByBucket, rollUpByBucket } from "@/utils/history/buckets";
+import {
+  BASE_LEVEL,
+  HOUR_LEVEL,
+  isDense,
+  LEVEL_SECONDS,
+} from "@/utils/history/rollupLevels";
 
 /** Returns a series' readings in `range`, ordered by time and seq. */
 export async function listStoredReadings(
@@ -57,10 +62,15 @@ export async function assertRollupsMatchReadings(db: DatabaseHandle) {
     "SELECT id FROM series",
   )) {
     const readings = await listStoredReadings(db, seriesId);
+    const denseReadings = groupByBucket(readings, LEVEL_SECONDS[BASE_LEVEL])
+      .filter((group) => isDense(group.length))
+      .flat();
     const expectedRows = LEVEL_SECONDS.flatMap((seconds, level) =>
-      rollUpByBucket(readings, seconds, QUANTITIES).map((rollup) =>
-        encodeRollup(rollup, level),
-      ),
+      rollUpByBucket(
+        level === HOUR_LEVEL ? denseReadings : readings,
+        seconds,
+        QUANTITIES,
+      ).map((rollup) => encodeRollup(rollup, level)),
     );
     const storedRows = await db.execute(
       `SELECT level, trim(runs, '[]'), ${listIntegerColumns(QUANTITIES)} FROM reading_rollups

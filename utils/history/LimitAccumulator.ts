@@ -6,12 +6,7 @@ import {
   listGapsBetween,
   listRunsWithQuantity,
 } from "@/utils/history/readingRuns";
-import {
-  getUsableValue,
-  type Rollup,
-  selectMax,
-  selectMin,
-} from "@/utils/history/rollup";
+import { type Rollup, selectMax, selectMin } from "@/utils/history/rollup";
 import { getBreachedBound } from "@/utils/limits";
 
 type Timing = Pick<NewReading, "recordedAt" | "intervalSeconds">;
@@ -40,19 +35,20 @@ export class LimitAccumulator {
     private readonly endTime: EpochSeconds,
   ) {}
 
-  addReading(reading: NewReading): void {
-    const value = getUsableValue(reading, this.metric);
-    if (value === null) return;
-    const durationSeconds = reading.intervalSeconds;
+  addValue(
+    recordedAt: EpochSeconds,
+    value: number,
+    intervalSeconds: number,
+  ): void {
     const bound = getBreachedBound(value, this.limits);
-    if (!bound) return this.addTimeWithin(durationSeconds);
-    const peak = { time: reading.recordedAt, value };
+    if (!bound) return this.addTimeWithin(intervalSeconds);
+    const timing = { recordedAt, intervalSeconds };
     this.addBreachPart({
       bound,
-      first: reading,
-      last: reading,
-      durationSeconds,
-      peak,
+      first: timing,
+      last: timing,
+      durationSeconds: intervalSeconds,
+      peak: { time: recordedAt, value },
     });
   }
 

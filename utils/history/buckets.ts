@@ -16,18 +16,27 @@ export function getBucketIndex(
   return Math.floor(time / bucketSeconds);
 }
 
+export function groupByBucket(
+  readings: NewReading[],
+  bucketSeconds: number,
+): NewReading[][] {
+  return splitWhere(
+    readings,
+    (reading, nextReading) =>
+      getBucketIndex(reading.recordedAt, bucketSeconds) !==
+      getBucketIndex(nextReading.recordedAt, bucketSeconds),
+  );
+}
+
 /** Returns one rollup for each bucket that has a reading. */
 export function rollUpByBucket(
   readings: NewReading[],
   bucketSeconds: number,
   quantities: readonly Quantity[],
 ): Rollup[] {
-  return splitWhere(
-    readings,
-    (reading, nextReading) =>
-      getBucketIndex(reading.recordedAt, bucketSeconds) !==
-      getBucketIndex(nextReading.recordedAt, bucketSeconds),
-  ).map((group) => rollUpReadings(group, quantities));
+  return groupByBucket(readings, bucketSeconds).map((group) =>
+    rollUpReadings(group, quantities),
+  );
 }
 
 /** Merges finer rollups into one for each bucket. */

@@ -9,6 +9,10 @@ import { splitWhere } from "@/utils/splitWhere";
 export function listCoveredLiveReadings(
   orderedReadings: StoredReading[],
 ): StoredReading[] {
+  const liveReadings = orderedReadings.filter(
+    ({ source }) => source === "live",
+  );
+  if (liveReadings.length === 0) return [];
   const sequences = splitWhere(
     orderedReadings.filter((reading) => reading.source === "download"),
     (reading, nextReading) =>
@@ -18,13 +22,11 @@ export function listCoveredLiveReadings(
         nextReading.intervalSeconds,
       ),
   );
-  return orderedReadings.filter(
-    ({ source, recordedAt }) =>
-      source === "live" &&
-      sequences.some(
-        (sequence) =>
-          sequence[0].recordedAt <= recordedAt &&
-          recordedAt <= sequence[sequence.length - 1].recordedAt,
-      ),
+  return liveReadings.filter(({ recordedAt }) =>
+    sequences.some(
+      (sequence) =>
+        sequence[0].recordedAt <= recordedAt &&
+        recordedAt <= sequence[sequence.length - 1].recordedAt,
+    ),
   );
 }

@@ -63,6 +63,7 @@ export function splitAtGaps(
   points: TimedValue[],
   gaps: TimeRange[],
 ): PlotLine[] {
+  if (gaps.length === 0 && points.length > 0) return [points];
   const lines: PlotLine[] = [[], ...gaps.map(() => [])];
   let lineIndex = 0;
   for (const point of points) {

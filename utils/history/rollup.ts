@@ -38,7 +38,7 @@ function createRollup(quantityCount: number): Rollup {
 }
 
 /** Returns the value that graphs and statistics use: null for an error code. */
-export function getUsableValue(
+function getUsableValue(
   reading: NewReading,
   quantity: Quantity,
 ): number | null {
@@ -72,6 +72,29 @@ function addAggregate(
   return total;
 }
 
+/** `reading` is no earlier than those in `total`. This allocates less than addAggregate, which matters for a download. */
+function addValue(
+  total: QuantityAggregate | null,
+  value: number,
+  { recordedAt: time, intervalSeconds }: NewReading,
+): QuantityAggregate {
+  const weightedSum = toHundredths(value) * intervalSeconds;
+  if (!total) {
+    const point = { time, value };
+    return {
+      min: point,
+      max: point,
+      weightSeconds: intervalSeconds,
+      weightedSum,
+    };
+  }
+  if (value < total.min.value) total.min = { time, value };
+  if (value > total.max.value) total.max = { time, value };
+  total.weightSeconds += intervalSeconds;
+  total.weightedSum += weightedSum;
+  return total;
+}
+
 function addReading(
   rollup: Rollup,
   reading: NewReading,
@@ -83,13 +106,11 @@ function addReading(
     const value = getUsableValue(reading, quantities[index]);
     if (value === null) continue;
     quantityMask |= QUANTITY_BITS[quantities[index]];
-    const point = { time: recordedAt, value };
-    rollup.aggregates[index] = addAggregate(rollup.aggregates[index], {
-      min: point,
-      max: point,
-      weightSeconds: intervalSeconds,
-      weightedSum: toHundredths(value) * intervalSeconds,
-    });
+    rollup.aggregates[index] = addValue(
+      rollup.aggregates[index],
+      value,
+      reading,
+    );
   }
   rollup.readingCount++;
   if (quality === "suspect") rollup.suspectCount++;

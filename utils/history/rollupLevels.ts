@@ -1,16 +1,28 @@
-import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { HOUR_SECONDS } from "@/constants/time";
 import type { TimeRange } from "@/types/common.types";
 
-/** The bucket length of each rollup level. Buckets are aligned to the epoch, so they nest. */
-export const LEVEL_SECONDS = [HOUR_SECONDS, DAY_SECONDS, 16 * DAY_SECONDS];
+/** The bucket length of each rollup level. Buckets are aligned to the epoch, so they nest. A change needs a migration. */
+export const LEVEL_SECONDS = [1, 4, 16, 64, 256].map(
+  (hourCount) => hourCount * HOUR_SECONDS,
+);
 
 /** The readings themselves, one level below the finest rollups. */
 export const RAW_LEVEL = -1;
+/** Stored only within a dense bucket of BASE_LEVEL. Other hours are read raw. */
 export const HOUR_LEVEL = 0;
+/** The finest level that holds every reading. */
+export const BASE_LEVEL = 1;
 export const TOP_LEVEL = LEVEL_SECONDS.length - 1;
+
+/** Finer rollups of so few readings cost more to write and to read than the readings do. */
+const MAX_SPARSE_READING_COUNT = 32;
 
 export interface LevelRange extends TimeRange {
   level: number;
+}
+
+export function isDense(readingCount: number): boolean {
+  return readingCount > MAX_SPARSE_READING_COUNT;
 }
 
 /** Returns the smallest range of whole buckets that contains `range`. */
