@@ -1,5 +1,5 @@
 // expo-sqlite converts every bound parameter and returned value separately at the native boundary.
-// These helpers move many rows as one string in each direction instead.
+// These helpers move many rows as one JSON string in each direction instead.
 import type { DatabaseHandle } from "@/database/connection";
 
 /** The right side of IN, for one parameter that is a JSON array of values. */
@@ -13,12 +13,6 @@ export function formatInputClause(columns: string): string {
   // Materialized as JSONB, a row is parsed once and not once for each column.
   return `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS tuple FROM json_each(?)),
                input(${columns}) AS (SELECT ${values.join()} FROM tuples)`;
-}
-
-/** Formats at least one row as literals. SQLite takes hundreds of rows a quarter faster this way than as a JSON parameter. */
-export function formatValuesClause(rows: (number | null)[][]): string {
-  const tuples = JSON.stringify(rows).slice("[[".length, -"]]".length);
-  return `VALUES (${tuples.replaceAll("],[", "),(")})`;
 }
 
 /** An SQL aggregate that yields one array for each row. */

@@ -1,10 +1,10 @@
 // Every write to the readings table. Each replaces the rollups that it touches.
-import { formatValuesClause, JSON_VALUES } from "@/database/bulkSql";
+import { JSON_VALUES } from "@/database/bulkSql";
 import type { DatabaseHandle } from "@/database/connection";
+import { insertReadingRows } from "@/database/readings/readingInserts";
 import {
   decodeReading,
   encodeReading,
-  READING_COLUMNS,
   type ReadingRow,
   scanReadingRows,
   type SeriesRange,
@@ -48,10 +48,7 @@ async function insertIntoRange(
   rows: ReadingRow[],
 ): Promise<StoredReading[]> {
   const [storedRows] = await scanReadingRows(db, [range]);
-  await db.execute(
-    `INSERT INTO readings (series_id, ${READING_COLUMNS})
-     SELECT ${range.seriesId}, * FROM (${formatValuesClause(rows)})`,
-  );
+  await insertReadingRows(db, range.seriesId, rows);
   return sortByTimeAndSeq(storedRows.concat(rows)).map(decodeReading);
 }
 

@@ -37,15 +37,6 @@ function createRollup(quantityCount: number): Rollup {
   };
 }
 
-/** Returns the value that graphs and statistics use: null for an error code. */
-function getUsableValue(
-  reading: NewReading,
-  quantity: Quantity,
-): number | null {
-  if (reading.quality === "errorCode") return null;
-  return getQuantityValue(reading, quantity);
-}
-
 /** Returns the lower value, or the earlier of two equal values. */
 export function selectMin(first: TimedValue, second: TimedValue): TimedValue {
   if (first.value === second.value)
@@ -72,46 +63,36 @@ function addAggregate(
   return total;
 }
 
-/** `reading` is no earlier than those in `total`. This allocates less than addAggregate, which matters for a download. */
-function addValue(
-  total: QuantityAggregate | null,
-  value: number,
-  { recordedAt: time, intervalSeconds }: NewReading,
-): QuantityAggregate {
-  const weightedSum = toHundredths(value) * intervalSeconds;
-  if (!total) {
-    const point = { time, value };
-    return {
-      min: point,
-      max: point,
-      weightSeconds: intervalSeconds,
-      weightedSum,
-    };
+/** Also sets the quantity's bit in `quantityMasks` for each reading that has a value. An error code has none. */
+function aggregateQuantity(
+  readings: NewReading[],
+  quantity: Quantity,
+  quantityMasks: number[],
+): QuantityAggregate | null {
+  const quantityBit = QUANTITY_BITS[quantity];
+  let min: TimedValue | undefined;
+  let max: TimedValue | undefined;
+  let weightSeconds = 0;
+  let weightedSum = 0;
+  for (let index = 0; index < readings.length; index++) {
+    const reading = readings[index];
+    const value = getQuantityValue(reading, quantity);
+    if (value === null || reading.quality === "errorCode") continue;
+    quantityMasks[index] |= quantityBit;
+    if (!min || value < min.value) min = { time: reading.recordedAt, value };
+    if (!max || value > max.value) max = { time: reading.recordedAt, value };
+    weightSeconds += reading.intervalSeconds;
+    weightedSum += toHundredths(value) * reading.intervalSeconds;
   }
-  if (value < total.min.value) total.min = { time, value };
-  if (value > total.max.value) total.max = { time, value };
-  total.weightSeconds += intervalSeconds;
-  total.weightedSum += weightedSum;
-  return total;
+  return min && max ? { min, max, weightSeconds, weightedSum } : null;
 }
 
-function addReading(
+function countReading(
   rollup: Rollup,
   reading: NewReading,
-  quantities: readonly Quantity[],
+  quantityMask: number,
 ): void {
   const { recordedAt, intervalSeconds, quality } = reading;
-  let quantityMask = 0;
-  for (let index = 0; index < quantities.length; index++) {
-    const value = getUsableValue(reading, quantities[index]);
-    if (value === null) continue;
-    quantityMask |= QUANTITY_BITS[quantities[index]];
-    rollup.aggregates[index] = addValue(
-      rollup.aggregates[index],
-      value,
-      reading,
-    );
-  }
   rollup.readingCount++;
   if (quality === "suspect") rollup.suspectCount++;
   if (quality === "errorCode") rollup.errorCodeCount++;
@@ -146,7 +127,12 @@ export function rollUpReadings(
   quantities: readonly Quantity[],
 ): Rollup {
   const rollup = createRollup(quantities.length);
-  for (const reading of readings) addReading(rollup, reading, quantities);
+  const quantityMasks = new Array<number>(readings.length).fill(0);
+  rollup.aggregates = quantities.map((quantity) =>
+    aggregateQuantity(readings, quantity, quantityMasks),
+  );
+  for (let index = 0; index < readings.length; index++)
+    countReading(rollup, readings[index], quantityMasks[index]);
   return rollup;
 }
 
