@@ -95,11 +95,13 @@ test("full storage in the second channel of a batch rolls back the whole batch",
   logger.holdRecords(100);
   await connect();
   let batchInsertCount = 0;
-  const isBatchInsert = (sql: string) =>
-    sql.startsWith("INSERT INTO readings") && sql.length > 1_000;
+  // A live reading's insert has shorter parameters than a batch's.
   const freeStorage = injectSqlFaults(
     app.ports.sqlConnection,
-    (sql) => isBatchInsert(sql) && ++batchInsertCount === 2,
+    (sql, params) =>
+      sql.includes("INSERT INTO readings") &&
+      String(params).length > 1_000 &&
+      ++batchInsertCount === 2,
   );
 
   const result = await download();
