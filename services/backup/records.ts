@@ -77,16 +77,21 @@ export type BackupRecord = z.infer<typeof recordSchema>;
 export type RecordOfType<Type> = Extract<BackupRecord, { type: Type }>;
 
 export function encodeDeltaRows(rows: ReadingRow[]): DeltaRow[] {
-  return rows.map(([time, seq, ...values], index) => {
-    const [previousTime, previousSeq] = index > 0 ? rows[index - 1] : [0, 0];
-    return [time - previousTime, seq - previousSeq, ...values];
+  let previousTime = 0;
+  let previousSeq = 0;
+  return rows.map(([time, seq, temp, rh, interval, flags]) => {
+    const timeDelta = time - previousTime;
+    const seqDelta = seq - previousSeq;
+    previousTime = time;
+    previousSeq = seq;
+    return [timeDelta, seqDelta, temp, rh, interval, flags];
   });
 }
 
 export function decodeDeltaRows(rows: DeltaRow[]): ReadingRow[] {
   let time = 0;
   let seq = 0;
-  return rows.map(([timeDelta, seqDelta, ...values]) => {
+  return rows.map(([timeDelta, seqDelta, temp, rh, interval, flags]) => {
     time += timeDelta;
     seq += seqDelta;
     if (time < MIN_TIME || time >= MAX_TIME || !Number.isSafeInteger(seq))
@@ -94,6 +99,6 @@ export function decodeDeltaRows(rows: DeltaRow[]): ReadingRow[] {
         "damaged",
         `Reading time ${time} or seq ${seq} is out of range`,
       );
-    return [time, seq, ...values];
+    return [time, seq, temp, rh, interval, flags];
   });
 }
