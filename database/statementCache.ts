@@ -2,7 +2,7 @@
 import type { SqlConnection, SqlValue } from "@/types/ports.types";
 
 export const MAX_CACHED_STATEMENT_COUNT = 100;
-/** Longer SQL is a bulk insert, which is large and does not repeat. */
+/** Longer SQL is a multi-row insert, whose statement is large and seldom repeats. */
 export const MAX_CACHED_SQL_LENGTH = 4000;
 
 export interface PreparedStatement {
