@@ -42,7 +42,7 @@ function getRowSpan(sortedRows: ReadingRow[]): TimeRange {
 }
 
 /** Returns all the readings that `range` then holds, without reading `rows` back. A repeated seq fails the insert. */
-async function insertIntoRange(
+async function insertAndListReadings(
   db: DatabaseHandle,
   range: SeriesRange,
   rows: ReadingRow[],
@@ -87,8 +87,9 @@ async function deleteCoveredLiveReadings(
     listCoveredLiveReadings(readings).map(({ seq }) => seq),
   );
   if (coveredSeqs.size === 0) return readings;
+  // Without a range on seq, SQLite scans the whole series instead of using readings_by_seq.
   await db.execute(
-    `DELETE FROM readings WHERE series_id = ? AND seq IN ${JSON_VALUES}`,
+    `DELETE FROM readings WHERE series_id = ? AND seq < 0 AND seq IN ${JSON_VALUES}`,
     [seriesId, JSON.stringify([...coveredSeqs])],
   );
   return readings.filter(({ seq }) => !coveredSeqs.has(seq));
@@ -106,7 +107,7 @@ async function saveRows(
     getRowSpan(sortedRows),
   );
   const range = expandToBaseBuckets(seriesId, span);
-  const readings = await insertIntoRange(db, range, sortedRows);
+  const readings = await insertAndListReadings(db, range, sortedRows);
   const remainingReadings = await deleteCoveredLiveReadings(
     db,
     seriesId,
@@ -186,7 +187,7 @@ export async function restoreReadingRows(
     await replaceRollups(
       db,
       range,
-      await insertIntoRange(db, range, sortedRows),
+      await insertAndListReadings(db, range, sortedRows),
     );
   }
 }
