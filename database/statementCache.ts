@@ -2,8 +2,6 @@
 import type { SqlConnection, SqlValue } from "@/types/ports.types";
 
 export const MAX_CACHED_STATEMENT_COUNT = 100;
-/** Longer SQL is a multi-row insert, whose statement is large and seldom repeats. */
-export const MAX_CACHED_SQL_LENGTH = 4000;
 
 export interface PreparedStatement {
   /** Runs to the last row, so that an idle statement holds no lock. */
@@ -36,8 +34,7 @@ export function createCachingConnection(
     sql: string,
     statement: PreparedStatement,
   ): Promise<void> {
-    if (sql.length > MAX_CACHED_SQL_LENGTH || idleStatements.has(sql))
-      await statement.finalize();
+    if (idleStatements.has(sql)) await statement.finalize();
     else idleStatements.set(sql, statement);
   }
 

@@ -8,8 +8,8 @@ import type { Breach } from "@/types/alert.types";
 import type { EpochSeconds } from "@/types/common.types";
 import type { Metric } from "@/types/reading.types";
 
-// Keeps a statement well below SQLite's limit of 32,766 parameters.
-const MAX_ROWS_PER_INSERT = 500;
+// Each row count is another cached statement, so this bounds their number and size.
+const MAX_ROWS_PER_INSERT = 25;
 
 type StoredBreach = typeof alertEvents.$inferSelect;
 
