@@ -79,18 +79,18 @@ export async function getHomeSummary(db: DatabaseHandle): Promise<HomeSummary> {
     summariesById.get(sensor.segment.locationId)?.sensors.push(sensor);
 
   const allLoggers = await selectLoggers(db);
-  const unassignedLoggers = new Map(
-    allLoggers.map((logger) => [logger.id, logger]),
-  );
+  const loggersById = new Map(allLoggers.map((logger) => [logger.id, logger]));
   for (const { loggerId, locationId } of openPlacements) {
-    const logger = unassignedLoggers.get(loggerId);
+    const logger = loggersById.get(loggerId);
     if (logger) summariesById.get(locationId)?.loggers.push(logger);
-    unassignedLoggers.delete(loggerId);
   }
 
+  const placedLoggerIds = new Set(
+    openPlacements.map(({ loggerId }) => loggerId),
+  );
   return {
     summaries: [...summariesById.values()],
-    unassignedLoggers: [...unassignedLoggers.values()],
+    unassignedLoggers: allLoggers.filter(({ id }) => !placedLoggerIds.has(id)),
     unacknowledgedCount: alertCounts.totalCount,
   };
 }

@@ -13,15 +13,16 @@ const VALUE_RADIX = 2 ** 16;
 /** Added to the offset of a temperature or RH, so that its digit is not negative. */
 const VALUE_BIAS = VALUE_RADIX / 2;
 
-// NULL in a block's first row stays NULL when an offset is added.
+// `blocks` is materialized so that a first row is extracted once for each block. The divisions are
+// of integers, and NULL in a first row stays NULL when an offset is added.
 const INSERT_SQL = `${formatInputClause(`${READING_COLUMNS}, packed_offsets`)},
        blocks AS MATERIALIZED (SELECT * FROM input)
   INSERT INTO readings (series_id, ${READING_COLUMNS})
   SELECT ?,
-         recorded_at + packed.value / ${VALUE_RADIX ** 2},
+         recorded_at + (packed.value / ${VALUE_RADIX ** 2}),
          seq + packed.key,
-         temp_c + packed.value / ${VALUE_RADIX} % ${VALUE_RADIX} - ${VALUE_BIAS},
-         rh + packed.value % ${VALUE_RADIX} - ${VALUE_BIAS},
+         temp_c + ((packed.value / ${VALUE_RADIX}) % ${VALUE_RADIX}) - ${VALUE_BIAS},
+         rh + (packed.value % ${VALUE_RADIX}) - ${VALUE_BIAS},
          interval_seconds,
          flags
   FROM blocks, json_each(packed_offsets) AS packed`;

@@ -17,13 +17,15 @@ import type { Rollup } from "@/utils/history/rollup";
 import {
   expandToBuckets,
   HOUR_LEVEL,
-  isDense,
   TOP_LEVEL,
 } from "@/utils/history/rollupLevels";
 import { fromHundredths } from "@/utils/units";
 
 // Bounds one statement's result: 250 rollups hold about 1,000 finer ones, or 15,000 readings at 1 min.
 const ROLLUPS_PER_CHUNK = 250;
+
+/** A mixed rollup of so few readings is cheaper to read raw than through finer rollups. */
+const MAX_RAW_READING_COUNT = 32;
 
 const METRIC_COLUMNS: Record<Metric, string> = { tempC: "temp_c", rh: "rh" };
 
@@ -99,7 +101,8 @@ async function addRollups(
     const chunk = rollups.slice(index, index + ROLLUPS_PER_CHUNK);
     const needsFinerRollups = chunk.some(
       (rollup) =>
-        isDense(rollup.readingCount) && !accumulator.canAddRollup(rollup),
+        rollup.readingCount > MAX_RAW_READING_COUNT &&
+        !accumulator.canAddRollup(rollup),
     );
     if (level === HOUR_LEVEL || !needsFinerRollups) {
       await addRollupsOrReadings(descent, chunk);

@@ -28,23 +28,28 @@ async function openConnectionWithoutRollups() {
       saveDownloadedReadings(db, seriesId, readings),
     );
   await connection.execute("DELETE FROM reading_rollups", []);
-  return connection;
+  return { connection, seriesIds };
 }
 
 test("opening a database rebuilds the rollups that a migration deleted", async () => {
-  const database = await Database.open(await openConnectionWithoutRollups());
+  const { connection } = await openConnectionWithoutRollups();
+
+  const database = await Database.open(connection);
 
   await expect(
     database.read(assertRollupsMatchReadings),
   ).resolves.toBeUndefined();
 });
 
-test("the next open completes a rebuild that failed midway", async () => {
-  const connection = await openConnectionWithoutRollups();
+test("the next open completes a rebuild that failed within the second series", async () => {
+  const { connection, seriesIds } = await openConnectionWithoutRollups();
   let insertCount = 0;
   const stopFaults = injectSqlFaults(
     connection,
-    (sql) => sql.includes("INSERT INTO reading_rollups") && ++insertCount === 7,
+    (sql, params) =>
+      sql.includes("INSERT INTO reading_rollups") &&
+      params.includes(seriesIds[1]) &&
+      ++insertCount === 2,
   );
   await expect(Database.open(connection)).rejects.toThrow("SQLITE_FULL");
   stopFaults();

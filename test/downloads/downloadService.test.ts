@@ -1,3 +1,4 @@
+import { listSeries } from "@/database/loggers/loggers";
 import { saveThresholds } from "@/database/alerts/thresholds";
 import { createDownloadFixture } from "@/test/downloads/downloadFixture";
 import { injectSqlFaults } from "@/test/support/sqlFaults";
@@ -93,15 +94,15 @@ test("full storage in the second channel of a batch rolls back the whole batch",
     readLogger,
   } = await createDownloadFixture({ model: "floor" });
   logger.holdRecords(100);
-  await connect();
-  let batchInsertCount = 0;
-  // A live reading's insert has shorter parameters than a batch's.
+  const loggerId = await connect();
+  const [, subfloorSeries] = await app.services.database.read((db) =>
+    listSeries(db, loggerId),
+  );
   const freeStorage = injectSqlFaults(
     app.ports.sqlConnection,
     (sql, params) =>
       sql.includes("INSERT INTO readings") &&
-      String(params).length > 1_000 &&
-      ++batchInsertCount === 2,
+      params.includes(subfloorSeries.id),
   );
 
   const result = await download();
