@@ -16,7 +16,7 @@ import type {
 } from "@/types/transport.types";
 
 /** The most records in one batch, which is one database transaction. */
-export const MAX_BATCH_RECORD_COUNT = 500;
+export const MAX_BATCH_RECORD_COUNT = 1_000;
 
 export type AdvertisedLogger = Omit<DiscoveredLogger, "bluetoothId" | "rssi">;
 

@@ -154,8 +154,8 @@ test("under a new Bluetooth id the same logger resumes its download", async () =
 test("a download resumes after an app restart", async () => {
   const { app, logger, download, downloadCount } =
     await createDownloadFixture();
-  logger.holdRecords(1000);
-  logger.armTransferFault({ kind: "drop", afterRecordCount: 700 });
+  logger.holdRecords(1500);
+  logger.armTransferFault({ kind: "drop", afterRecordCount: 1200 });
   await download();
   await app.restartApp();
 

@@ -191,7 +191,7 @@ describe("a DIY gadget whose spacing is 1.5 % long", () => {
     const { logger, downloadHistory, advanceIntervals } =
       createDriftingFixture();
     await downloadHistory();
-    await advanceIntervals(1_000);
+    await advanceIntervals(1_100);
 
     const records = await downloadHistory();
 

@@ -25,9 +25,9 @@ test("after a battery change, samples that equal the saved ones are all saved", 
   const { logger, downloadHistory, advanceIntervals } =
     await createDownloadedFixture("sensirion");
   logger.changeBattery();
-  await advanceIntervals(600);
+  await advanceIntervals(1_100);
 
-  expect((await downloadHistory()).length).toBe(600);
+  expect((await downloadHistory()).length).toBe(1_100);
 });
 
 describe.each(["sensirion", "sensirionDiy"] as const)(

@@ -21,7 +21,7 @@ export const LOGGER_KINDS = Object.keys(
 /** A small log, so that most schedules wrap it. */
 export const LOG_GEOMETRY = { capacity: 59, eraseBlockSize: 10 };
 /** Makes the log span several batches. */
-const LARGE_LOG_SCALE = 25;
+const LARGE_LOG_SCALE = 50;
 
 export type Step =
   | { kind: "waitIntervals"; intervalCount: number; extraSeconds: number }

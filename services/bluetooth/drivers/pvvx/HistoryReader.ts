@@ -15,13 +15,13 @@ import {
 } from "@/services/bluetooth/drivers/shared/BatchWriter";
 import { retryOnError } from "@/services/bluetooth/drivers/shared/errorHandling";
 import { estimateIntervalSeconds } from "@/services/bluetooth/drivers/shared/recordSpacing";
-import {
-  type HistoryRequest,
-  MAX_BATCH_RECORD_COUNT,
-} from "@/services/bluetooth/LoggerDriver";
+import type { HistoryRequest } from "@/services/bluetooth/LoggerDriver";
 import { sleep } from "@/services/timers";
 import type { Clock } from "@/types/ports.types";
 import { LoggerError } from "@/utils/loggerError";
+
+/** Less than a batch, because a drop discards the unfinished page. */
+const PAGE_RECORD_COUNT = 500;
 
 /**
  * One download. The device sends newest first, and records must be saved oldest first. So each
@@ -59,9 +59,9 @@ export class HistoryReader {
   /** Stops early at a page that cannot be dated by itself, leaving the remainder to one transfer. */
   private async saveOlderPages(minNewCount: number): Promise<void> {
     for (
-      let skipCount = minNewCount - MAX_BATCH_RECORD_COUNT;
+      let skipCount = minNewCount - PAGE_RECORD_COUNT;
       skipCount > 0;
-      skipCount -= MAX_BATCH_RECORD_COUNT
+      skipCount -= PAGE_RECORD_COUNT
     ) {
       const spans = splitOlderRecords(
         await this.readBackToAnchor(skipCount),
