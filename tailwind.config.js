@@ -1,11 +1,6 @@
 const path = require("node:path");
 const plugin = require("tailwindcss/plugin");
-const {
-  DARK_COLORS,
-  LIGHT_COLORS,
-  RADII,
-  TYPE_SCALE,
-} = require("./constants/theme.ts");
+const { DARK_COLORS, LIGHT_COLORS, RADII } = require("./constants/theme.ts");
 
 function toKebabCase(name) {
   return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
@@ -34,10 +29,6 @@ module.exports = {
       transparent: "transparent",
       ...mapTokens(LIGHT_COLORS, (name) => [name, `var(--${name})`]),
     },
-    fontSize: mapTokens(TYPE_SCALE, (name, { fontSize, lineHeight }) => [
-      name,
-      [`${fontSize}px`, `${lineHeight}px`],
-    ]),
     extend: {
       borderRadius: mapTokens(RADII, (name, radius) => [name, `${radius}px`]),
     },

@@ -10,6 +10,7 @@ import { ErrorBoundary } from "@/components/shared/ErrorBoundary";
 import { FatalErrorScreen } from "@/components/shared/FatalErrorScreen";
 import { QueryProvider } from "@/contexts/QueryContext";
 import { ServicesProvider } from "@/contexts/ServicesContext";
+import { ThemeProvider } from "@/contexts/ThemeContext";
 import { useStartup } from "@/hooks/useStartup";
 import type { Services } from "@/services/createServices";
 
@@ -47,7 +48,9 @@ export function App({ startServices }: AppProps): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <AppContent startServices={startServices} />
+        <ThemeProvider>
+          <AppContent startServices={startServices} />
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

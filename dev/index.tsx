@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
 
 import { App } from "@/app/app";
+import { ThemeProvider } from "@/contexts/ThemeContext";
 import { BrowserSimulator } from "@/dev/browser/browserSimulator";
 import { DevShell } from "@/dev/components/DevShell";
 
@@ -20,9 +21,11 @@ window.simulator = simulator;
 
 function DevApp(): ReactNode {
   return (
-    <DevShell simulator={simulator}>
-      <App startServices={simulator.startServices} />
-    </DevShell>
+    <ThemeProvider>
+      <DevShell simulator={simulator}>
+        <App startServices={simulator.startServices} />
+      </DevShell>
+    </ThemeProvider>
   );
 }
 

@@ -1,8 +1,9 @@
-import { useColorScheme } from "react-native";
+import { use } from "react";
 
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from "@/constants/theme";
+import { ThemeContext } from "@/contexts/ThemeContext";
 
 /** Theme colours for props that take no className, such as SVG attributes. */
 export function useThemeColors(): ThemeColors {
-  return useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
+  return use(ThemeContext) === "dark" ? DARK_COLORS : LIGHT_COLORS;
 }

@@ -1,6 +1,6 @@
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 
 import {
@@ -11,9 +11,6 @@ import { Icon } from "@/components/shared/Icon";
 import { canZoomIn, createZoomStep } from "@/utils/chart/chartZoom";
 
 const ZOOM_ICONS = { in: ZoomIn, out: ZoomOut } as const;
-
-// The button re-renders with each readout during a drag; its icon need not.
-const MemoizedIcon = memo(Icon);
 
 /** Zooms about the moment that the readout shows. */
 export function ZoomButton({
@@ -32,7 +29,7 @@ export function ZoomButton({
       onPress={() => requestZoom(createZoomStep(direction, anchorTime))}
       className="size-11 items-center justify-center active:opacity-70"
     >
-      <MemoizedIcon
+      <Icon
         icon={ZOOM_ICONS[direction]}
         color={isEnabled ? "accent" : "divider"}
       />

@@ -1,34 +1,61 @@
-import type { ReactNode } from "react";
-import { Text, type TextProps, type TextStyle } from "react-native";
+import { memo, type ReactNode, use } from "react";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 
 import {
   type ColorName,
+  DARK_COLORS,
   FONT_FAMILIES,
-  type TYPE_SCALE,
+  LIGHT_COLORS,
+  TYPE_SCALE,
 } from "@/constants/theme";
-import { useThemeColors } from "@/hooks/useThemeColors";
+import { ThemeContext } from "@/contexts/ThemeContext";
 
 type TextVariant = keyof typeof TYPE_SCALE;
 type FontWeight = keyof typeof FONT_FAMILIES;
 
-const VARIANTS: Record<
-  TextVariant,
-  { className: string; weight: FontWeight; maxScale: number }
-> = {
-  label: {
-    className: "text-label uppercase tracking-[0.4px]",
-    weight: "semibold",
-    maxScale: 2,
-  },
-  caption: { className: "text-caption", weight: "regular", maxScale: 2 },
-  body: { className: "text-body", weight: "regular", maxScale: 2 },
-  heading: { className: "text-heading", weight: "bold", maxScale: 2 },
-  title: { className: "text-title", weight: "bold", maxScale: 1.5 },
-  value: { className: "text-value", weight: "bold", maxScale: 1.5 },
-  live: { className: "text-live", weight: "bold", maxScale: 1.2 },
-};
+const VARIANTS: Record<TextVariant, { weight: FontWeight; maxScale: number }> =
+  {
+    label: { weight: "semibold", maxScale: 2 },
+    caption: { weight: "regular", maxScale: 2 },
+    body: { weight: "regular", maxScale: 2 },
+    heading: { weight: "bold", maxScale: 2 },
+    title: { weight: "bold", maxScale: 1.5 },
+    value: { weight: "bold", maxScale: 1.5 },
+    live: { weight: "bold", maxScale: 1.2 },
+  };
 
-const TABULAR_STYLE: TextStyle = { fontVariant: ["tabular-nums"] };
+/** One style for each token, which sets `property` to the token's value. */
+function createTokenStyles(
+  property: "color" | "fontFamily",
+  tokens: Record<string, string>,
+): Record<string, TextStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(tokens).map(([name, value]) => [
+        name,
+        { [property]: value },
+      ]),
+    ),
+  );
+}
+
+// A screen has hundreds of texts, so their styles are built once rather than resolved from classes in each.
+const VARIANT_STYLES = StyleSheet.create({
+  ...TYPE_SCALE,
+  label: {
+    ...TYPE_SCALE.label,
+    textTransform: "uppercase",
+    letterSpacing: 0.4,
+  },
+});
+const WEIGHT_STYLES = createTokenStyles("fontFamily", FONT_FAMILIES);
+const COLOR_STYLES = {
+  light: createTokenStyles("color", LIGHT_COLORS),
+  dark: createTokenStyles("color", DARK_COLORS),
+};
+const DIGIT_STYLES = StyleSheet.create({
+  tabular: { fontVariant: ["tabular-nums"] },
+});
 
 interface AppTextProps extends Omit<TextProps, "style"> {
   variant?: TextVariant;
@@ -38,24 +65,26 @@ interface AppTextProps extends Omit<TextProps, "style"> {
   isNumeric?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = "body",
   weight = VARIANTS[variant].weight,
   color = "ink",
   isNumeric = false,
-  className = "",
   ...textProps
 }: AppTextProps): ReactNode {
-  const colors = useThemeColors();
+  const theme = use(ThemeContext);
   return (
     <Text
       maxFontSizeMultiplier={VARIANTS[variant].maxScale}
       {...textProps}
-      className={`${VARIANTS[variant].className} ${className}`}
+      // Skips NativeWind's wrapper component when there is no class to resolve.
+      cssInterop={textProps.className !== undefined}
       style={[
-        { color: colors[color], fontFamily: FONT_FAMILIES[weight] },
-        isNumeric && TABULAR_STYLE,
+        VARIANT_STYLES[variant],
+        WEIGHT_STYLES[weight],
+        COLOR_STYLES[theme][color],
+        isNumeric && DIGIT_STYLES.tabular,
       ]}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { type Tone, TONE_STYLES } from "@/components/shared/tones";
@@ -14,14 +14,18 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control or text carries the accessible name. */
-export function Icon({ icon: Glyph, color, size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color,
+  size = 20,
+}: IconProps): ReactNode {
   const colors = useThemeColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 /** Decorative, so it leaves its width to the label at large text sizes. */
 export function IconCircle({
