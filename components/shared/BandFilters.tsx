@@ -1,18 +1,15 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import {
   type LayoutRectangle,
   Pressable,
   ScrollView,
   View,
 } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 
 import { AppText } from "@/components/shared/AppText";
-import { STANDARD_TIMING } from "@/components/shared/motion";
-import { MAX_COMPACT_FONT_SCALE } from "@/constants/theme";
+import { STANDARD_EASING } from "@/components/shared/motion";
+import { MAX_COMPACT_FONT_SCALE, MOTION_DURATION_MS } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
@@ -23,24 +20,29 @@ interface BandFiltersProps<Value extends string> {
   onSelect(value: Value): void;
 }
 
+// The bar is scaled from this width, because a transform animates without a layout pass.
+const BAR_BASE_WIDTH = 100;
+
 function SelectionBar({ x, width }: LayoutRectangle): ReactNode {
   const colors = useThemeColors();
-  const animatedStyle = useAnimatedStyle(() => ({
-    width: withTiming(width, STANDARD_TIMING),
-    transform: [{ translateX: withTiming(x, STANDARD_TIMING) }],
-  }));
+  const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
-      style={[
-        {
-          position: "absolute",
-          bottom: 0,
-          left: 0,
-          height: 2.5,
-          backgroundColor: colors.bandMark,
-        },
-        animatedStyle,
-      ]}
+      style={{
+        position: "absolute",
+        bottom: 0,
+        left: -BAR_BASE_WIDTH / 2,
+        width: BAR_BASE_WIDTH,
+        height: 2.5,
+        backgroundColor: colors.bandMark,
+        transform: [
+          { translateX: x + width / 2 },
+          { scaleX: width / BAR_BASE_WIDTH },
+        ],
+        transitionProperty: isMotionReduced ? "none" : "transform",
+        transitionDuration: MOTION_DURATION_MS,
+        transitionTimingFunction: STANDARD_EASING,
+      }}
     />
   );
 }
@@ -52,10 +54,18 @@ export function BandFilters<Value extends string>({
   onSelect,
 }: BandFiltersProps<Value>): ReactNode {
   const { device } = useServices();
-  const [layouts, setLayouts] = useState<
-    Partial<Record<Value, LayoutRectangle>>
-  >({});
-  const selectedLayout = layouts[selectedValue];
+  // A ref, so that measuring the other options causes no render.
+  const layoutsRef = useRef<Partial<Record<Value, LayoutRectangle>>>({});
+  const [selectedLayout, setSelectedLayout] = useState<LayoutRectangle>();
+  useEffect(
+    () => setSelectedLayout(layoutsRef.current[selectedValue]),
+    [selectedValue],
+  );
+
+  function recordLayout(value: Value, layout: LayoutRectangle): void {
+    layoutsRef.current[value] = layout;
+    if (value === selectedValue) setSelectedLayout(layout);
+  }
 
   function selectOption(value: Value): void {
     device.playHaptic("selection");
@@ -78,7 +88,7 @@ export function BandFilters<Value extends string>({
               aria-selected={value === selectedValue}
               onPress={() => selectOption(value)}
               onLayout={({ nativeEvent: { layout } }) =>
-                setLayouts((previous) => ({ ...previous, [value]: layout }))
+                recordLayout(value, layout)
               }
               className="min-h-11 min-w-11 items-center justify-center px-1 active:opacity-70"
             >

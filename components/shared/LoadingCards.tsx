@@ -1,29 +1,28 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { css, useReducedMotion } from "react-native-reanimated";
 
-import { STANDARD_TIMING } from "@/components/shared/motion";
+import { STANDARD_EASING } from "@/components/shared/motion";
 
-const PULSE_TIMING = { ...STANDARD_TIMING, duration: 800 };
+const STYLES = css.create({
+  dimmed: { opacity: 0.3 },
+  pulsing: {
+    animationName: css.keyframes({ to: { opacity: 0.8 } }),
+    animationDuration: 800,
+    animationDirection: "alternate",
+    animationIterationCount: "infinite",
+    animationTimingFunction: STANDARD_EASING,
+  },
+});
 
 export function LoadingCards(): ReactNode {
-  const opacity = useSharedValue(0.3);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.8, PULSE_TIMING), -1, true));
-  }, [opacity]);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
+  const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={animatedStyle}
+      style={[STYLES.dimmed, !isMotionReduced && STYLES.pulsing]}
     >
       <View className="w-full max-w-3xl gap-3 self-center p-4">
         <View className="h-36 rounded-card bg-divider" />

@@ -1,9 +1,6 @@
-import { Easing, type WithTimingConfig } from "react-native-reanimated";
+import { cubicBezier } from "react-native-reanimated";
 
-import { MOTION_BEZIER, MOTION_DURATION_MS } from "@/constants/theme";
+import { MOTION_BEZIER } from "@/constants/theme";
 
-/** Reanimated skips timing animations by default when the system asks for reduced motion. */
-export const STANDARD_TIMING: WithTimingConfig = {
-  duration: MOTION_DURATION_MS,
-  easing: Easing.bezier(...MOTION_BEZIER),
-};
+/** For Reanimated's CSS animations and transitions. They ignore the reduced-motion setting, so check useReducedMotion. */
+export const STANDARD_EASING = cubicBezier(...MOTION_BEZIER);
