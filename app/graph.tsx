@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { GraphCharts } from "@/components/graph/GraphCharts";
+import { GraphViewport } from "@/components/graph/GraphViewport";
 import { ChannelToggles } from "@/components/readings/ChannelToggles";
 import { LoggerFilter } from "@/components/readings/LoggerFilter";
 import { NoReadingsState } from "@/components/readings/NoReadingsState";
@@ -12,7 +13,7 @@ import { ActionBar } from "@/components/shared/ActionBar";
 import { Button } from "@/components/shared/Button";
 import { HeaderButton } from "@/components/shared/HeaderButton";
 import { QueryContent } from "@/components/shared/QueryContent";
-import { Screen, ScrollBody } from "@/components/shared/Screen";
+import { Screen } from "@/components/shared/Screen";
 import { useGraphView } from "@/hooks/useGraphView";
 import { useHistoryNavigation } from "@/hooks/useHistoryNavigation";
 import { useHistorySubtitle } from "@/hooks/useHistorySubtitle";
@@ -49,7 +50,7 @@ export function GraphScreen({
       }
       filters={<RangeFilters selection={filter.range} onChange={selectRange} />}
     >
-      <ScrollBody>
+      <GraphViewport>
         <QueryContent query={query}>
           {({ source, plot }) => (
             <>
@@ -70,11 +71,7 @@ export function GraphScreen({
                 )}
               </View>
               {plot ? (
-                <GraphCharts
-                  plot={plot}
-                  segments={source.filteredSegments}
-                  onZoomChange={setZoomRange}
-                />
+                <GraphCharts plot={plot} onZoomChange={setZoomRange} />
               ) : (
                 <NoReadingsState
                   source={source}
@@ -86,7 +83,7 @@ export function GraphScreen({
             </>
           )}
         </QueryContent>
-      </ScrollBody>
+      </GraphViewport>
       {query.data?.plot && (
         <ActionBar>
           {zoomRange && (

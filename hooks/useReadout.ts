@@ -1,30 +1,45 @@
-import { useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 
-import { findNearestReadings } from "@/database/readings/readingLookups";
-import { useStoredQuery } from "@/hooks/useStoredQuery";
-import type { EpochSeconds, TimeRange } from "@/types/common.types";
-import type { SeriesSegment } from "@/types/reading.types";
-import { createReadout, type Readout } from "@/utils/chart/chartReadout";
+import { useServices } from "@/contexts/ServicesContext";
+import { findReadout, type PlotWithReadout } from "@/hooks/useGraphView";
+import type { EpochSeconds } from "@/types/common.types";
+import type { Readout } from "@/utils/chart/chartReadout";
 import { isInRange } from "@/utils/timeRange";
 
-/** The readings nearest cursorTime, or the last ones in `range` when the cursor is unset or outside it. */
+/**
+ * The readings nearest the cursor, or the plot's default while the cursor is unset or outside its range.
+ * It reads the database directly, because a query key would render twice more for each move of a drag.
+ */
 export function useReadout(
-  segments: SeriesSegment[],
-  range: TimeRange,
-  cursorTime: EpochSeconds | null,
-): Readout | null {
-  const targetTime =
-    cursorTime !== null && isInRange(cursorTime, range)
-      ? cursorTime
-      : range.to - 1;
-  const [time, setTime] = useState(targetTime);
-  const { data, error, isFetching } = useStoredQuery(
-    ["readout", segments, range, time],
-    async (db) =>
-      createReadout(await findNearestReadings(db, segments, range, time), time),
+  plot: PlotWithReadout,
+): [readout: Readout | null, setCursorTime: (time: EpochSeconds) => void] {
+  const { database, reportError } = useServices();
+  const cursorRef = useRef<{ time: EpochSeconds }>(null);
+  const [readout, setReadout] = useState<Readout | null>(null);
+
+  const setCursorTime = useCallback(
+    (time: EpochSeconds) => {
+      const cursor = { time };
+      cursorRef.current = cursor;
+      database
+        .read(async (db) => {
+          // A drag can outrun the database, so a queued read is skipped once the cursor has moved again.
+          if (cursor !== cursorRef.current) return;
+          setReadout(
+            isInRange(time, plot.range)
+              ? await findReadout(db, plot.segments, plot.range, time)
+              : null,
+          );
+        })
+        .catch(reportError);
+    },
+    [database, reportError, plot],
   );
-  if (error) throw error;
-  // A drag can outrun the database. Skipping to the newest position keeps one query in flight.
-  if (!isFetching && time !== targetTime) setTime(targetTime);
-  return data ?? null;
+  // A new plot can have other readings at the cursor.
+  useEffect(() => {
+    if (cursorRef.current) setCursorTime(cursorRef.current.time);
+  }, [setCursorTime]);
+
+  const isReadoutInRange = readout && isInRange(readout.time, plot.range);
+  return [isReadoutInRange ? readout : plot.defaultReadout, setCursorTime];
 }

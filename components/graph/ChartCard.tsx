@@ -1,8 +1,9 @@
-import { type ReactNode, useDeferredValue, useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ChartCanvas } from "@/components/graph/ChartCanvas";
 import { ReadoutStrip, ReadoutTime } from "@/components/graph/ChartReadout";
+import { useContentWidth } from "@/components/graph/GraphViewport";
 import { LineLabel } from "@/components/graph/LineLabel";
 import { ZoomButton } from "@/components/graph/ZoomButton";
 import { AppText } from "@/components/shared/AppText";
@@ -15,6 +16,8 @@ import { formatChartTitle } from "@/utils/chart/chartText";
 const MIN_RH_CHART_HEIGHT = 200;
 const MIN_CHART_HEIGHT = 150;
 const MAX_ASPECT_RATIO = 3;
+// The card's p-3.5.
+const CARD_PADDING = 14;
 
 interface ChartCardProps {
   chart: QuantityChart;
@@ -23,8 +26,7 @@ interface ChartCardProps {
 
 export function ChartCard({ chart, range }: ChartCardProps): ReactNode {
   const tempUnit = usePreference("tempUnit");
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const width = useDeferredValue(measuredWidth);
+  const width = useContentWidth() - 2 * CARD_PADDING;
   const minHeight =
     chart.quantity === "rh" ? MIN_RH_CHART_HEIGHT : MIN_CHART_HEIGHT;
   const height = Math.max(minHeight, Math.round(width / MAX_ASPECT_RATIO));
@@ -38,13 +40,7 @@ export function ChartCard({ chart, range }: ChartCardProps): ReactNode {
           <LineLabel key={line.id} line={line} />
         ))}
       </View>
-      <View
-        testID="plot-container"
-        style={{ height }}
-        onLayout={({ nativeEvent }) =>
-          setMeasuredWidth(nativeEvent.layout.width)
-        }
-      >
+      <View testID="plot-container" style={{ height }}>
         {width > 0 && (
           <ChartCanvas
             chart={chart}

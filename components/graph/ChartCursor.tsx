@@ -68,12 +68,14 @@ export function ChartCursor({ chart, layout }: ChartCursorProps): ReactNode {
         return (
           <View
             key={line.id}
-            className="absolute rounded-full border-2 bg-surface"
+            className="absolute left-0 top-0 rounded-full border-2 bg-surface"
             style={{
               width: DOT_SIZE,
               height: DOT_SIZE,
-              left: layout.getX(reading.recordedAt) - DOT_SIZE / 2,
-              top: layout.getY(value) - DOT_SIZE / 2,
+              transform: [
+                { translateX: layout.getX(reading.recordedAt) - DOT_SIZE / 2 },
+                { translateY: layout.getY(value) - DOT_SIZE / 2 },
+              ],
               borderColor: colors[getLineColor(line)],
             }}
           />

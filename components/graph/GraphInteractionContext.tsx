@@ -5,14 +5,12 @@ import {
   type ReactNode,
   use,
   useMemo,
-  useState,
 } from "react";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 
-import type { GraphPlot } from "@/database/history/graphView";
+import type { PlotWithReadout } from "@/hooks/useGraphView";
 import { useReadout } from "@/hooks/useReadout";
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
-import type { SeriesSegment } from "@/types/reading.types";
 import type { Readout } from "@/utils/chart/chartReadout";
 import { getZoomedRange, type ZoomRequest } from "@/utils/chart/chartZoom";
 
@@ -26,12 +24,16 @@ interface GraphControls {
   requestZoom(request: ZoomRequest): boolean;
 }
 
+export interface GraphInteraction {
+  controls: GraphControls;
+  readout: Readout | null;
+}
+
 const ControlsContext = createContext<GraphControls | null>(null);
 const ReadoutContext = createContext<Readout | null>(null);
 
 export interface GraphInteractionProps {
-  plot: GraphPlot;
-  segments: SeriesSegment[];
+  plot: PlotWithReadout;
   /** Must keep its identity between renders. */
   onZoomChange(zoomRange: TimeRange | null): void;
 }
@@ -40,14 +42,12 @@ function areRangesEqual(first: TimeRange, second: TimeRange): boolean {
   return first.from === second.from && first.to === second.to;
 }
 
-export function GraphInteractionProvider({
-  plot: { range, fullRange },
-  segments,
+export function useGraphInteraction({
+  plot,
   onZoomChange,
-  children,
-}: PropsWithChildren<GraphInteractionProps>): ReactNode {
-  const [cursorTime, setCursorTime] = useState<EpochSeconds | null>(null);
-  const readout = useReadout(segments, range, cursorTime);
+}: GraphInteractionProps): GraphInteraction {
+  const { range, fullRange } = plot;
+  const [readout, setCursorTime] = useReadout(plot);
   const dragX = useSharedValue<number | null>(null);
 
   const controls = useMemo(
@@ -62,9 +62,17 @@ export function GraphInteractionProvider({
         return !areRangesEqual(zoomRange ?? fullRange, range);
       },
     }),
-    [range, fullRange, dragX, onZoomChange],
+    [range, fullRange, dragX, setCursorTime, onZoomChange],
   );
 
+  return { controls, readout };
+}
+
+export function GraphInteractionProvider({
+  controls,
+  readout,
+  children,
+}: PropsWithChildren<GraphInteraction>): ReactNode {
   return (
     <ControlsContext value={controls}>
       <ReadoutContext value={readout}>{children}</ReadoutContext>

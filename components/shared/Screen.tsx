@@ -1,5 +1,10 @@
 import { type ReactNode, useDeferredValue } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { DoubleTapGuard } from "@/components/shared/DoubleTapGuard";
@@ -36,11 +41,20 @@ export function Screen({
   );
 }
 
+type ScrollBodyProps = Pick<
+  ScrollViewProps,
+  "children" | "onLayout" | "onScroll" | "scrollEventThrottle"
+>;
+
 /** A scrolling stack of cards. */
-export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
+export function ScrollBody({
+  children,
+  ...scrollProps
+}: ScrollBodyProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      {...scrollProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
     >

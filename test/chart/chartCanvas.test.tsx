@@ -5,6 +5,7 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from "@testing-library/react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
@@ -33,15 +34,18 @@ beforeEach(async () => {
       range: "all",
     }),
   );
-  const [plotContainer] = await screen.findAllByTestId("plot-container");
-  fireEvent(plotContainer, "layout", {
+  fireEvent(await screen.findByTestId("graph-content"), "layout", {
     nativeEvent: { layout: { width: 330 } },
   });
   await screen.findAllByTestId("readout-time");
 });
 
+function getRhChart() {
+  return within(screen.getByTestId("chart-rh"));
+}
+
 function fireGesture(handlerName: string, events: object[]) {
-  const gestures = screen
+  const gestures = getRhChart()
     .UNSAFE_getByType(GestureDetector)
     .props.gesture.toGestureArray();
   return act(async () =>
@@ -53,11 +57,11 @@ function fireGesture(handlerName: string, events: object[]) {
 }
 
 function getReadoutText() {
-  return screen.getAllByTestId("readout-time")[0].props.children.join("");
+  return getRhChart().getByTestId("readout-time").props.children.join("");
 }
 
 test("a floor logger's chart has two lines", () => {
-  expect(screen.getAllByTestId("series-line")).toHaveLength(2);
+  expect(getRhChart().getAllByTestId("series-line")).toHaveLength(2);
 });
 
 test("a drag moves the readout", async () => {

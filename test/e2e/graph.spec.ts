@@ -74,6 +74,34 @@ test("a horizontal drag moves the readout", async ({ page }) => {
   await expect(getReadoutTime(page)).not.toHaveText(initialTime);
 });
 
+test("a range that includes the cursor keeps the readout", async ({
+  page,
+  app,
+}) => {
+  const initialTime = await getReadoutTime(page).innerText();
+  await getRhChart(page).tap();
+  await expect(getReadoutTime(page)).not.toHaveText(initialTime);
+  const cursorTime = await getReadoutTime(page).innerText();
+
+  await app.getButton("Zoom in").first().click();
+
+  await expect(getHourTicks(page).first()).toBeVisible();
+  await expect(getReadoutTime(page)).toHaveText(cursorTime);
+});
+
+test("a range that excludes the cursor reads out its last readings", async ({
+  page,
+  app,
+}) => {
+  const initialTime = await getReadoutTime(page).innerText();
+  await getRhChart(page).tap();
+  await expect(getReadoutTime(page)).not.toHaveText(initialTime);
+
+  await app.selectFilter("24 h");
+
+  await expect(getReadoutTime(page)).toHaveText(initialTime);
+});
+
 test("a vertical drag on a chart scrolls the screen", async ({ page }) => {
   await moveFingers(page, { from: [150, 180], to: [150, -40] });
 

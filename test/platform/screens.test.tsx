@@ -52,11 +52,12 @@ test.each(SCREENS)(
   },
 );
 
-test("Graph draws its lines once the charts are measured", async () => {
+test("Graph draws its lines once its content is measured", async () => {
   await renderScreen("Graph", getHistoryFilter);
 
-  for (const plot of screen.getAllByTestId("plot-container"))
-    fireEvent(plot, "layout", { nativeEvent: { layout: { width: 330 } } });
+  fireEvent(screen.getByTestId("graph-content"), "layout", {
+    nativeEvent: { layout: { width: 330 } },
+  });
 
   expect(screen.getAllByTestId("series-line")[0]).toBeOnTheScreen();
   expect(consoleError).not.toHaveBeenCalled();
