@@ -1,13 +1,12 @@
-import { useStore } from "zustand";
-
 import { useServices } from "@/contexts/ServicesContext";
+import { useFocusedStore } from "@/hooks/useFocusedStore";
 import type { ConnectionState } from "@/types/logger.types";
 import { isRadioFailure } from "@/utils/live/radioFailure";
 import type { LoggerError } from "@/utils/loggerError";
 
 export function useConnectionState(loggerId: string): ConnectionState {
   const { links } = useServices();
-  return useStore(
+  return useFocusedStore(
     links.store,
     (statuses) => statuses[loggerId]?.state ?? "disconnected",
   );
@@ -21,7 +20,7 @@ export function useIsConnected(loggerId: string): boolean {
 /** Why the logger's last attempt failed or its link ended; null while it is connected. */
 export function useLinkFailure(loggerId: string): unknown {
   const { links } = useServices();
-  return useStore(
+  return useFocusedStore(
     links.store,
     (statuses) => statuses[loggerId]?.failure ?? null,
   );
@@ -32,7 +31,7 @@ export function useRadioFailure(
   loggerIds: readonly string[],
 ): LoggerError | undefined {
   const { links } = useServices();
-  return useStore(links.store, (statuses) =>
+  return useFocusedStore(links.store, (statuses) =>
     loggerIds
       .map((loggerId) => statuses[loggerId]?.failure)
       .find(isRadioFailure),

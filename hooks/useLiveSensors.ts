@@ -1,7 +1,7 @@
-import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
 
 import { useServices } from "@/contexts/ServicesContext";
+import { useFocusedStore } from "@/hooks/useFocusedStore";
 import { useNow } from "@/hooks/useNow";
 import type { Sensor } from "@/types/location.types";
 import { applyLiveValue } from "@/utils/locations/locationStatus";
@@ -10,7 +10,7 @@ import { applyLiveValue } from "@/utils/locations/locationStatus";
 export function useLiveSensors(storedSensors: Sensor[]): Sensor[] {
   const { live } = useServices();
   const now = useNow();
-  const liveValues = useStore(
+  const liveValues = useFocusedStore(
     live.store,
     useShallow((values) =>
       storedSensors.map(({ segment }) => values[segment.seriesId]),

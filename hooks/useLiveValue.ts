@@ -1,6 +1,5 @@
-import { useStore } from "zustand";
-
 import { useServices } from "@/contexts/ServicesContext";
+import { useFocusedStore } from "@/hooks/useFocusedStore";
 import type { LiveValue } from "@/types/link.types";
 import type { SeriesSegment } from "@/types/reading.types";
 import { isInRange } from "@/utils/timeRange";
@@ -14,7 +13,7 @@ export function useLiveValue({
   span,
 }: Pick<SeriesSegment, "seriesId" | "span">): LiveValue | null {
   const { live } = useServices();
-  return useStore(live.store, (values) => {
+  return useFocusedStore(live.store, (values) => {
     const value = values[seriesId];
     return value && isInRange(value.recordedAt, span) ? value : null;
   });
