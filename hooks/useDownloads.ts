@@ -79,10 +79,24 @@ export function useDownloadState(loggerId: string): DownloadState {
   );
 }
 
+export type LoggerIdentity = Pick<
+  Logger,
+  "id" | "model" | "serial" | "nickname"
+>;
+
+/** Leaves out the fields that each saved batch changes, which would re-render the screen. */
 export function useDownloadLoggers(
   loggerIds: readonly string[],
-): UseQueryResult<Logger[]> {
-  return useStoredQuery(["downloadLoggers", loggerIds], (db) =>
-    Promise.all(loggerIds.map((loggerId) => getLogger(db, loggerId))),
+): UseQueryResult<LoggerIdentity[]> {
+  return useStoredQuery(
+    ["downloadLoggers", loggerIds],
+    (db) => Promise.all(loggerIds.map((loggerId) => getLogger(db, loggerId))),
+    (loggers) =>
+      loggers.map(({ id, model, serial, nickname }) => ({
+        id,
+        model,
+        serial,
+        nickname,
+      })),
   );
 }

@@ -8,9 +8,8 @@ import { ProgressBar } from "@/components/shared/ProgressBar";
 import { RowCard } from "@/components/shared/RowCard";
 import { StatusPill } from "@/components/shared/StatusPill";
 import type { Tone } from "@/components/shared/tones";
-import { useDownloadState } from "@/hooks/useDownloads";
+import { type LoggerIdentity, useDownloadState } from "@/hooks/useDownloads";
 import type { DownloadState } from "@/types/download.types";
-import type { Logger } from "@/types/logger.types";
 import type { HistoryProgress } from "@/types/transport.types";
 import { formatProgress } from "@/utils/downloads/downloadText";
 import { getLoggerName } from "@/utils/loggers/loggerName";
@@ -45,7 +44,7 @@ function DownloadProgress({
 }
 
 interface DownloadCardProps {
-  logger: Logger;
+  logger: LoggerIdentity;
   onRetry(): void;
 }
 
