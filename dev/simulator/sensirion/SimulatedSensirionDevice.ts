@@ -46,11 +46,11 @@ export abstract class SimulatedSensirionDevice extends SimulatedLogger {
 
   /** The log indexes of the samples that the firmware counts as available, oldest first. */
   protected listAvailableIndexes(): number[] {
-    const oldestIndex = this.log.getOldestIndex();
-    return Array.from(
-      { length: this.getDownloadableEndIndex() - oldestIndex },
-      (_, offset) => oldestIndex + offset,
-    );
+    const endIndex = this.getDownloadableEndIndex();
+    const indexes: number[] = [];
+    for (let index = this.log.getOldestIndex(); index < endIndex; index++)
+      indexes.push(index);
+    return indexes;
   }
 
   protected abstract selectIndexes(

@@ -16,10 +16,7 @@ const MIN_STEP_DEVIATION_SECONDS = 3;
 /** The longest time between reading the clock and setting it. */
 const MAX_SET_DELAY_SECONDS = 30;
 
-type AnchorLookup = (
-  record: LogRecord,
-  index: number,
-) => Omit<ClockAnchors, "maxDriftPpm">;
+type AnchorLookup = (record: LogRecord, index: number) => ClockAnchors;
 
 function isSetDelay(seconds: number): boolean {
   return seconds >= 0 && seconds <= MAX_SET_DELAY_SECONDS;
@@ -86,17 +83,27 @@ function keepPlausibleAnchor(
   return isInSpan ? anchor : null;
 }
 
+function createAnchors(
+  before: ClockReading | null,
+  after: ClockReading | null,
+  hasUnlocatedJump = false,
+): ClockAnchors {
+  return { before, after, hasUnlocatedJump, maxDriftPpm: MAX_DRIFT_PPM };
+}
+
 function createAnchorLookup(span: ClockSpan): AnchorLookup {
   const { before, after, records } = span;
   // Records after the last reading were logged during this connection.
   if (!after || isClockContinuous(before, after)) {
-    return () => ({ before, after, hasUnlocatedJump: false });
+    const anchors = createAnchors(before, after);
+    return () => anchors;
   }
 
   const { lastSetTime } = parseLogPosition(after);
   const readingAtSet = inferReadingAtOwnSet(span, lastSetTime);
   if (readingAtSet) {
-    return () => ({ before: readingAtSet, after, hasUnlocatedJump: false });
+    const anchors = createAnchors(readingAtSet, after);
+    return () => anchors;
   }
 
   const jumpIndexes = listBackwardJumps(span);
@@ -111,14 +118,13 @@ function createAnchorLookup(span: ClockSpan): AnchorLookup {
       lastSetTime &&
       index >= lastJumpIndex &&
       time > lastSetTime + intervalSeconds;
-    if (followsLastSet) return { before: null, after, hasUnlocatedJump: false };
-    return {
-      before:
-        index < firstJumpIndex ? keepPlausibleAnchor(before, time, span) : null,
-      after:
-        index >= lastJumpIndex ? keepPlausibleAnchor(after, time, span) : null,
-      hasUnlocatedJump: lastSetTime !== null,
-    };
+    if (followsLastSet) return createAnchors(null, after);
+    const hasUnlocatedJump = lastSetTime !== null;
+    return createAnchors(
+      index < firstJumpIndex ? keepPlausibleAnchor(before, time, span) : null,
+      index >= lastJumpIndex ? keepPlausibleAnchor(after, time, span) : null,
+      hasUnlocatedJump,
+    );
   };
 }
 
@@ -126,12 +132,6 @@ function createAnchorLookup(span: ClockSpan): AnchorLookup {
 export function assignClockAnchors(span: ClockSpan): void {
   const findAnchors = createAnchorLookup(span);
   span.records.forEach((record, index) => {
-    const { before, after, hasUnlocatedJump } = findAnchors(record, index);
-    record.clockAnchors = {
-      before,
-      after,
-      hasUnlocatedJump,
-      maxDriftPpm: MAX_DRIFT_PPM,
-    };
+    record.clockAnchors = findAnchors(record, index);
   });
 }

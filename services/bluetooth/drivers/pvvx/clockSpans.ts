@@ -26,22 +26,23 @@ function splitAtReadings(
       index + 1,
     ]),
   );
-  const spansByReadingCount = new Map<number, ClockSpan>();
+  const spans: ClockSpan[] = [];
   let readingCount = precedingCount;
-  for (const record of records) {
-    const span = spansByReadingCount.get(readingCount) ?? {
+  let startIndex = 0;
+  records.forEach(({ key }, index) => {
+    const nextReadingCount = readingCountsByKey.get(key) ?? 0;
+    const isSpanEnd =
+      nextReadingCount > readingCount || index === records.length - 1;
+    if (!isSpanEnd) return;
+    spans.push({
       before: readings[readingCount - 1] ?? null,
       after: readings[readingCount] ?? null,
-      records: [],
-    };
-    span.records.push(record);
-    spansByReadingCount.set(readingCount, span);
-    readingCount = Math.max(
-      readingCount,
-      readingCountsByKey.get(record.key) ?? 0,
-    );
-  }
-  return [...spansByReadingCount.values()];
+      records: records.slice(startIndex, index + 1),
+    });
+    readingCount = nextReadingCount;
+    startIndex = index + 1;
+  });
+  return spans;
 }
 
 /** For `records` that end at the newest one. A reading that names none of them therefore precedes them. */
@@ -51,7 +52,8 @@ export function splitNewestRecords(
 ): ClockSpan[] {
   const firstLocatedIndex = readings.findIndex((reading) => {
     const { newestKey } = parseLogPosition(reading);
-    return records.some(({ key }) => key === newestKey);
+    // From the end, where a reading usually lies.
+    return records.findLastIndex(({ key }) => key === newestKey) !== -1;
   });
   return splitAtReadings(
     records,
