@@ -1,5 +1,5 @@
 import FileText from "lucide-react-native/icons/file-text";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { Keyboard, View } from "react-native";
 
 import { ActionBar } from "@/components/shared/ActionBar";
@@ -83,11 +83,13 @@ export function ReportBuilderFrame({
 }: ReportBuilderFrameProps): ReactNode {
   const buildCommand = useReportBuild(form, onBuilt);
   const { isRunning } = buildCommand;
+  // Deferred, because mounting the controls again would lengthen the task that ends a build.
+  const showsHeaderControls = useDeferredValue(!isRunning);
   return (
     <Screen
       {...headerProps}
-      headerActions={!isRunning && headerActions}
-      filters={!isRunning && filters}
+      headerActions={showsHeaderControls && headerActions}
+      filters={showsHeaderControls && filters}
     >
       <View className={isRunning ? "hidden" : "flex-1"}>
         {children}

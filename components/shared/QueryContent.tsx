@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 
 import { ErrorState } from "@/components/shared/ErrorState";
 import { LoadingCards } from "@/components/shared/LoadingCards";
@@ -14,6 +14,8 @@ export function QueryContent<Data>({
   query,
   children,
 }: QueryContentProps<Data>): ReactNode {
+  // A query result renders synchronously, so the content mounts in a later render that React can split into short tasks.
+  const isContentMounted = useDeferredValue(query.data !== undefined);
   if (query.error) {
     return (
       <ErrorState
@@ -23,5 +25,6 @@ export function QueryContent<Data>({
       />
     );
   }
-  return query.data === undefined ? <LoadingCards /> : children(query.data);
+  if (query.data === undefined || !isContentMounted) return <LoadingCards />;
+  return children(query.data);
 }
