@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AlertCard } from "@/components/alerts/AlertCard";
 import { NewAlertCard } from "@/components/alerts/NewAlertCard";
 import { EmptyState } from "@/components/shared/EmptyState";
+import { LIST_DRAW_DISTANCE } from "@/components/shared/lists";
 import { QueryContent } from "@/components/shared/QueryContent";
 import { ScrollBody } from "@/components/shared/Screen";
 import { useAlerts } from "@/hooks/useAlerts";
@@ -59,6 +60,7 @@ export function AlertList(filter: AlertFilter): ReactNode {
           <NoAlertsState {...filter} />
         ) : (
           <FlashList
+            drawDistance={LIST_DRAW_DISTANCE}
             data={alerts}
             keyExtractor={({ id }) => String(id)}
             renderItem={renderAlert}

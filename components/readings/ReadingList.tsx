@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { ReadingColumns, ReadingRow } from "@/components/readings/ReadingRow";
 import { AppText } from "@/components/shared/AppText";
 import { Banner } from "@/components/shared/Banner";
+import { LIST_DRAW_DISTANCE } from "@/components/shared/lists";
 import type { ReadingListView } from "@/database/history/readingListView";
 import { usePagedReadings } from "@/hooks/usePagedReadings";
 import type { SegmentReading } from "@/types/history.types";
@@ -56,6 +57,7 @@ export function ReadingList({ view, header }: ReadingListProps): ReactNode {
     <>
       {!header && <ColumnHeader />}
       <FlashList
+        drawDistance={LIST_DRAW_DISTANCE}
         tabIndex={0}
         data={readings}
         renderItem={renderRow}
