@@ -62,7 +62,7 @@ export function LiveScreen({
           <>
             <ScrollBody>
               <LiveConnectionBanner loggerId={loggerId} />
-              <RadioBanner loggerIds={[loggerId]} />
+              <RadioBanner loggers={[logger]} />
               {channels.map((liveChannel) => (
                 <LiveChannelCard
                   key={liveChannel.segment.seriesId}

@@ -1,6 +1,8 @@
+import { useShallow } from "zustand/react/shallow";
+
 import { useServices } from "@/contexts/ServicesContext";
 import { useFocusedStore } from "@/hooks/useFocusedStore";
-import type { ConnectionState } from "@/types/logger.types";
+import type { ConnectionState, Logger } from "@/types/logger.types";
 import { isRadioFailure } from "@/utils/live/radioFailure";
 import type { LoggerError } from "@/utils/loggerError";
 
@@ -28,12 +30,17 @@ export function useLinkFailure(loggerId: string): unknown {
 
 /** The first of the loggers' failures that needs a change on the phone. */
 export function useRadioFailure(
-  loggerIds: readonly string[],
-): LoggerError | undefined {
+  loggers: readonly Logger[],
+): { logger: Logger; error: LoggerError } | null {
   const { links } = useServices();
-  return useFocusedStore(links.store, (statuses) =>
-    loggerIds
-      .map((loggerId) => statuses[loggerId]?.failure)
-      .find(isRadioFailure),
+  return useFocusedStore(
+    links.store,
+    useShallow((statuses) => {
+      for (const logger of loggers) {
+        const error = statuses[logger.id]?.failure;
+        if (isRadioFailure(error)) return { logger, error };
+      }
+      return null;
+    }),
   );
 }

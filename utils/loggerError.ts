@@ -1,5 +1,9 @@
 import { AppError } from "@/utils/errors";
 
+export function formatPairingMessage(loggerName: string): string {
+  return `${loggerName} needs pairing. Accept the request on the phone, confirm it on the logger and try again.`;
+}
+
 const USER_MESSAGES = {
   bluetoothOff: "Turn on Bluetooth.",
   bluetoothUnsupported: "This phone does not support Bluetooth Low Energy.",
@@ -12,8 +16,7 @@ const USER_MESSAGES = {
   linkDropped:
     "The connection to the logger was lost. Move closer and try again.",
   timeout: "The logger stopped sending. Move closer and try again.",
-  pairingRequired:
-    "The logger needs pairing. Accept the request on the phone, confirm it on the logger and try again.",
+  pairingRequired: formatPairingMessage("The logger"),
   writeRejected: "The logger refused the change.",
   operationFailed: "The logger could not be read. Try again.",
   unsupportedDevice: "This device is not a logger that Stillgrain supports.",

@@ -82,7 +82,7 @@ export function LocationOverview({
         <AlertBanners detail={detail} />
         {loggers.length > 0 ? (
           <>
-            <RadioBanner loggerIds={loggerIds} />
+            <RadioBanner loggers={loggers} />
             <CombinedView
               sensors={sensors}
               onAddLogger={addLoggerProps.onPress}

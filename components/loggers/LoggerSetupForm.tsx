@@ -35,7 +35,7 @@ export function LoggerSetupForm({
   return (
     <>
       <ScrollBody>
-        <RadioBanner loggerIds={[logger.id]} />
+        <RadioBanner loggers={[logger]} />
         <LoggerStatusCard logger={logger} />
         <LoggerSettingsCard detail={detail} form={form} />
         <LoggerActions logger={logger} />

@@ -64,6 +64,21 @@ test("with Bluetooth off, the last value stays with its time", async ({
   );
 });
 
+test("the pairing banner names the logger that needs pairing", async ({
+  app,
+  page,
+  simulator,
+}) => {
+  await addLogger(app, "Ambient V2", "Pantry wall");
+  await addLogger(app, "pvvx", "Window");
+  await page.evaluate(() => (window.simulator.loggers.pvvx.isPaired = false));
+
+  await simulator.setSwitch("Bluetooth", false);
+  await simulator.setSwitch("Bluetooth", true);
+
+  await expect(app.getText("Window needs pairing.")).toBeVisible();
+});
+
 test("a location deleted below an open screen leads back to Locations", async ({
   app,
   page,
