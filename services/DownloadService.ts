@@ -1,15 +1,12 @@
 import { createStore } from "zustand/vanilla";
 
 import { type DownloadDependencies, DownloadJob } from "@/services/DownloadJob";
+import { waitForAbort } from "@/services/timers";
 import type { DownloadResult, DownloadState } from "@/types/download.types";
 
 interface PendingDownload {
   abortController: AbortController;
   result: Promise<DownloadResult>;
-}
-
-function waitForAbort(signal: AbortSignal): Promise<unknown> {
-  return new Promise((resolve) => signal.addEventListener("abort", resolve));
 }
 
 /** Runs downloads one at a time, in the order requested. */

@@ -12,6 +12,7 @@ import {
   type ReportJob,
   writeReportFiles,
 } from "@/services/reports/writeReportFiles";
+import { waitForAbort } from "@/services/timers";
 import type { JobOptions } from "@/types/job.types";
 import type { Report, ReportRequest } from "@/types/report.types";
 import { CancelledError, throwIfAborted } from "@/utils/errors";
@@ -24,12 +25,6 @@ type Dependencies = ReportFileDependencies &
     CoreDependencies,
     "preferences" | "mailer" | "shareSheet" | "reportError"
   >;
-
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_resolve, reject) =>
-    signal.addEventListener("abort", () => reject(new CancelledError())),
-  );
-}
 
 export class ReportService {
   /** Held while a report directory may exist without its row. */
@@ -58,7 +53,7 @@ export class ReportService {
       this.directoryMutex.runExclusive(() =>
         device.runAwake(() => this.runJob(job)),
       ),
-      rejectOnAbort(signal),
+      waitForAbort(signal).then(() => Promise.reject(new CancelledError())),
     ]);
   }
 

@@ -26,6 +26,11 @@ export function sleep(
   });
 }
 
+/** `signal` must not have aborted yet. */
+export function waitForAbort(signal: AbortSignal): Promise<unknown> {
+  return new Promise((resolve) => signal.addEventListener("abort", resolve));
+}
+
 export interface Throttle {
   trigger(): void;
   cancel(): void;

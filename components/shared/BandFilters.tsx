@@ -10,7 +10,7 @@ import Animated, { useReducedMotion } from "react-native-reanimated";
 import { AppText } from "@/components/shared/AppText";
 import { STANDARD_EASING } from "@/components/shared/motion";
 import { MAX_COMPACT_FONT_SCALE, MOTION_DURATION_MS } from "@/constants/theme";
-import { useServices } from "@/contexts/ServicesContext";
+import { useSelectionHandler } from "@/hooks/useSelectionHandler";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
 interface BandFiltersProps<Value extends string> {
@@ -53,7 +53,7 @@ export function BandFilters<Value extends string>({
   selectedValue,
   onSelect,
 }: BandFiltersProps<Value>): ReactNode {
-  const { device } = useServices();
+  const selectOption = useSelectionHandler(onSelect);
   // A ref, so that measuring the other options causes no render.
   const layoutsRef = useRef<Partial<Record<Value, LayoutRectangle>>>({});
   const [selectedLayout, setSelectedLayout] = useState<LayoutRectangle>();
@@ -65,11 +65,6 @@ export function BandFilters<Value extends string>({
   function recordLayout(value: Value, layout: LayoutRectangle): void {
     layoutsRef.current[value] = layout;
     if (value === selectedValue) setSelectedLayout(layout);
-  }
-
-  function selectOption(value: Value): void {
-    device.playHaptic("selection");
-    onSelect(value);
   }
 
   return (

@@ -7,7 +7,7 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "@/components/shared/AppText";
 import { Icon } from "@/components/shared/Icon";
-import { useServices } from "@/contexts/ServicesContext";
+import { useSelectionHandler } from "@/hooks/useSelectionHandler";
 
 const MARK_ICONS = {
   radio: { selected: CircleCheck, unselected: Circle },
@@ -29,18 +29,12 @@ export function OptionRow({
   isSelected,
   onPress,
 }: OptionRowProps): ReactNode {
-  const { device } = useServices();
-
-  function handlePress(): void {
-    device.playHaptic("selection");
-    onPress();
-  }
-
+  const handlePress = useSelectionHandler(onPress);
   return (
     <Pressable
       role={role}
       aria-checked={isSelected}
-      onPress={handlePress}
+      onPress={() => handlePress()}
       className="min-h-12 flex-row items-center gap-3 py-1.5 active:opacity-70"
     >
       <View className="flex-1">

@@ -6,7 +6,7 @@ import { Pressable, View } from "react-native";
 import { AppText } from "@/components/shared/AppText";
 import { Icon } from "@/components/shared/Icon";
 import type { ColorName } from "@/constants/theme";
-import { useServices } from "@/contexts/ServicesContext";
+import { useSelectionHandler } from "@/hooks/useSelectionHandler";
 
 interface ToggleChipProps {
   label: string;
@@ -23,18 +23,12 @@ export function ToggleChip({
   isSelected,
   onPress,
 }: ToggleChipProps): ReactNode {
-  const { device } = useServices();
-
-  function handlePress(): void {
-    device.playHaptic("selection");
-    onPress();
-  }
-
+  const handlePress = useSelectionHandler(onPress);
   return (
     <Pressable
       role={role}
       aria-checked={isSelected}
-      onPress={handlePress}
+      onPress={() => handlePress()}
       className="min-h-11 max-w-full justify-center active:opacity-70"
     >
       <View className="min-h-9 flex-row items-center gap-1 rounded-full border border-outline bg-surface py-1 pl-2 pr-2.5">
