@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 
 import { DownloadResultDetails } from "@/components/download/DownloadResultDetails";
 import { LOGGER_ICONS } from "@/components/loggers/loggerIcons";
@@ -52,7 +52,8 @@ export function DownloadCard({
   logger,
   onRetry,
 }: DownloadCardProps): ReactNode {
-  const state = useDownloadState(logger.id);
+  // Deferred, so that the result does not mount in the task that ends the download.
+  const state = useDeferredValue(useDownloadState(logger.id));
   const pill = PILLS[state.status];
   return (
     <RowCard
