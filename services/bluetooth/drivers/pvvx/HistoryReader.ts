@@ -106,6 +106,8 @@ export class HistoryReader {
         this.intervalSeconds,
       ),
       measurement,
+      // Declared here, because adding a property to every record later is several times slower.
+      clockAnchors: undefined,
     }));
   }
 
