@@ -106,7 +106,7 @@ export class HistoryReader {
         this.intervalSeconds,
       ),
       measurement,
-      // Declared here, because adding a property to every record later is several times slower.
+      // Declared here, because adding a property to every record later is slower.
       clockAnchors: undefined,
     }));
   }
