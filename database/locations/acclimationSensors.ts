@@ -1,13 +1,14 @@
 import { ROOM_LOOKBACK_DAYS, TREND_DAY_COUNT } from "@/constants/acclimation";
 import { METRICS } from "@/constants/channels";
 import { THRESHOLD_PRESETS } from "@/constants/thresholds";
-import { DAY_SECONDS, MIN_TIME } from "@/constants/time";
+import { ALL_TIME, DAY_SECONDS, MIN_TIME } from "@/constants/time";
 import type { DatabaseHandle } from "@/database/connection";
 import { listSeriesSegments } from "@/database/locations/seriesSegments";
 import { summarizeLimits } from "@/database/readings/readingLimits";
 import { findNearestReadings } from "@/database/readings/readingLookups";
 import {
   getCoverage,
+  summarizeGroups,
   summarizeReadings,
 } from "@/database/readings/readingSummaries";
 import type {
@@ -19,7 +20,7 @@ import type {
 import type { EpochSeconds, TimeRange } from "@/types/common.types";
 import type { SegmentReading } from "@/types/history.types";
 import type { SeriesSegment } from "@/types/reading.types";
-import { isInRange } from "@/utils/timeRange";
+import { intersectRanges, isInRange } from "@/utils/timeRange";
 
 const [NWFA_PRESET] = THRESHOLD_PRESETS;
 
@@ -87,20 +88,22 @@ async function getFloorSensor(
   db: DatabaseHandle,
   latestReading: SegmentReading,
 ): Promise<FloorSensor> {
-  const dailyMeans: FloorSensor["dailyMeans"] = [];
-  for (let dayIndex = 0; dayIndex < TREND_DAY_COUNT; dayIndex++) {
-    const to = latestReading.recordedAt + 1 - dayIndex * DAY_SECONDS;
-    const { statistics } = await summarizeReadings(
-      db,
-      [latestReading.segment],
-      { from: to - DAY_SECONDS, to },
-      ["woodMoisture"],
+  const { segment, recordedAt } = latestReading;
+  const groupsByDay = Array.from({ length: TREND_DAY_COUNT }, (_, index) => {
+    const from = recordedAt + 1 - (TREND_DAY_COUNT - index) * DAY_SECONDS;
+    const span = intersectRanges(
+      { from, to: from + DAY_SECONDS },
+      segment.span,
     );
+    return span ? [{ ...segment, span }] : [];
+  });
+  const summaries = await summarizeGroups(db, groupsByDay, ALL_TIME, [
+    "woodMoisture",
+  ]);
+  const dailyMeans = summaries.map(({ statistics }) => {
     const { mean = null, measuredSeconds = 0 } = statistics.woodMoisture ?? {};
-    dailyMeans.unshift(
-      measuredSeconds >= MIN_DAILY_MEASURED_SECONDS ? mean : null,
-    );
-  }
+    return measuredSeconds >= MIN_DAILY_MEASURED_SECONDS ? mean : null;
+  });
   return { latestReading, dailyMeans };
 }
 

@@ -45,18 +45,11 @@ export async function findNearestReadings(
 ): Promise<(SegmentReading | null)[]> {
   const earlierRange = { from, to: Math.min(to, time) };
   const laterRange = { from: Math.max(from, time), to };
-  const earlierReadings = await findFirstUsableReadings(
-    db,
-    segments,
-    earlierRange,
-    "DESC",
-  );
-  const laterReadings = await findFirstUsableReadings(
-    db,
-    segments,
-    laterRange,
-    "ASC",
-  );
+  // Concurrent, because the round trips to SQLite limit how often a drag updates its readout.
+  const [earlierReadings, laterReadings] = await Promise.all([
+    findFirstUsableReadings(db, segments, earlierRange, "DESC"),
+    findFirstUsableReadings(db, segments, laterRange, "ASC"),
+  ]);
   return earlierReadings.map((earlier, index) => {
     const later = laterReadings[index];
     if (!earlier || !later) return earlier ?? later;
