@@ -1,4 +1,3 @@
-import type { Bound } from "@/types/alert.types";
 import type { Bounds } from "@/types/chart.types";
 import type { ChartLayout } from "@/utils/chart/chartLayout";
 import {
@@ -42,11 +41,6 @@ function listOffsets(startX: number, endX: number): number[] {
   );
 }
 
-/** The baseline of a label that lies just above `y` for a maximum, or just below it for a minimum. */
-function getOuterBaseline(y: number, bound: Bound, fontSize: number): number {
-  return roundCoordinate(bound === "max" ? y - LABEL_GAP : y + fontSize + 1);
-}
-
 /** In order of preference: the out-of-range side of the line, then the start of the line. */
 function listLabelCandidates(
   text: string,
@@ -54,10 +48,9 @@ function listLabelCandidates(
   { plotArea, getX, getY }: ChartLayout,
   fontSize: number,
 ): ChartLabel[] {
-  const sides: Bound[] = bound === "max" ? ["max", "min"] : ["min", "max"];
-  const baselines = sides.map((side) =>
-    getOuterBaseline(getY(value), side, fontSize),
-  );
+  const aboveY = getY(value) - LABEL_GAP;
+  const belowY = getY(value) + fontSize + 1;
+  const baselines = bound === "max" ? [aboveY, belowY] : [belowY, aboveY];
   const maxX = plotArea.right - estimateTextWidth(text, fontSize);
   if (maxX < plotArea.left) return [];
   const offsets = spans.flatMap(({ from, to }) =>
@@ -71,37 +64,11 @@ function listLabelCandidates(
       kind: "threshold-label",
       text,
       x: roundCoordinate(x),
-      y,
+      y: roundCoordinate(y),
       textAnchor: "start",
       fill: "danger",
     })),
   );
-}
-
-/** Moves each candidate past the series in its column, to the out-of-range side. Those nearest the threshold come first. */
-function listOuterCandidates(
-  candidates: ChartLabel[],
-  { bound, value }: ChartThreshold,
-  seriesBounds: Bounds[],
-  { getY }: ChartLayout,
-  fontSize: number,
-): ChartLabel[] {
-  const lineY = getY(value);
-  return candidates
-    .map((label) => {
-      const { left, right } = getLabelBounds(label, fontSize);
-      const column = seriesBounds.filter(
-        (bounds) => bounds.left < right && left < bounds.right,
-      );
-      const edgeY =
-        bound === "max"
-          ? Math.min(lineY, ...column.map(({ top }) => top))
-          : Math.max(lineY, ...column.map(({ bottom }) => bottom));
-      return { ...label, y: getOuterBaseline(edgeY, bound, fontSize) };
-    })
-    .sort(
-      (first, second) => Math.abs(first.y - lineY) - Math.abs(second.y - lineY),
-    );
 }
 
 /** Returns the first of the candidates that cover the fewest obstacles. */
@@ -136,27 +103,15 @@ export function createThresholdShapes(
   const labels: ChartLabel[] = [];
   for (const threshold of thresholds) {
     const usedBounds = labels.map((label) => getLabelBounds(label, fontSize));
-    const isFree = (label: ChartLabel): boolean =>
-      countOverlaps(label, usedBounds, fontSize) === 0;
-    const candidates = threshold.labelTexts
+    const freeCandidates = threshold.labelTexts
       .map((text) =>
-        listLabelCandidates(text, threshold, layout, fontSize).filter(isFree),
+        listLabelCandidates(text, threshold, layout, fontSize).filter(
+          (label) => countOverlaps(label, usedBounds, fontSize) === 0,
+        ),
       )
-      .find((textCandidates) => textCandidates.length > 0);
-    if (!candidates) continue;
-    labels.push(
-      candidates.find(
-        (label) => countOverlaps(label, seriesBounds, fontSize) === 0,
-      ) ??
-        listOuterCandidates(
-          candidates,
-          threshold,
-          seriesBounds,
-          layout,
-          fontSize,
-        ).find(isFree) ??
-        selectClearestLabel(candidates, seriesBounds, fontSize),
-    );
+      .find((candidates) => candidates.length > 0);
+    if (freeCandidates)
+      labels.push(selectClearestLabel(freeCandidates, seriesBounds, fontSize));
   }
   return {
     paths: thresholds.map((threshold) =>
