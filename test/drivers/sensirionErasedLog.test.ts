@@ -81,3 +81,34 @@ describe.each(["sensirion", "sensirionDiy"] as const)(
     });
   },
 );
+
+describe.each(["an interval change", "a battery change"])(
+  "with a fast clock, after %s",
+  (cause) => {
+    async function downloadErasedLog() {
+      const fixture = await createDownloadedFixture("sensirionDiy");
+      const lastSavedTime = fixture.savedRecords.at(-1)!.time;
+      if (cause === "an interval change") await fixture.changeInterval(15);
+      else fixture.logger.changeBattery();
+      fixture.logger.clearOverrides();
+      fixture.logger.setClockDrift(15_000);
+      await fixture.advanceIntervals(600);
+      return { lastSavedTime, records: await fixture.downloadHistory() };
+    }
+
+    test("new samples are dated after the saved ones", async () => {
+      const { lastSavedTime, records } = await downloadErasedLog();
+
+      expect(records[0].time).toBeGreaterThan(lastSavedTime);
+    });
+
+    test("only the older new samples are marked estimated", async () => {
+      const { records } = await downloadErasedLog();
+
+      expect([
+        records[0].isTimeEstimated,
+        records.at(-1)!.isTimeEstimated,
+      ]).toEqual([true, false]);
+    });
+  },
+);

@@ -89,11 +89,10 @@ export class HistoryReader {
     const saver = this.createSaver(transfer);
     if (transfer.intervalSeconds === anchor.intervalSeconds) {
       if (await saver.saveAfterAnchor(anchor)) return true;
-      if (isEntireLog) await this.writer.writeUnsavedRecords(transfer.records);
+      if (isEntireLog) await saver.saveUnanchoredLog(anchor);
     } else if (isEntireLog) {
       // An interval change erases the log, so every sample is new, whatever its values.
-      this.writer.isAnchorLost = true;
-      await saver.saveFromIndex(0);
+      await saver.saveErasedLog(anchor);
     }
     return isEntireLog;
   }

@@ -5,7 +5,10 @@ import type {
   Bookmark,
   LogRecord,
 } from "@/services/bluetooth/drivers/shared/BatchWriter";
-import { findAnchorIndex } from "@/services/bluetooth/drivers/shared/overlap";
+import {
+  findAnchorIndex,
+  findFirstUnsavedIndex,
+} from "@/services/bluetooth/drivers/shared/overlap";
 import { MAX_BATCH_RECORD_COUNT } from "@/services/bluetooth/LoggerDriver";
 import type { FetchOptions } from "@/types/transport.types";
 import { throwIfAborted } from "@/utils/errors";
@@ -15,7 +18,7 @@ type TimeCorrection = (record: LogRecord, index: number) => LogRecord;
 /** The anchor's stored time reveals the error of its nominal time, which shrinks to 0 at the newest sample. */
 function createDriftCorrection(
   transfer: LogTransfer,
-  anchor: Bookmark,
+  anchor: Pick<Bookmark, "time" | "isTimeEstimated">,
   anchorIndex: number,
 ): TimeCorrection {
   const newestIndex = transfer.sampleCount - 1;
@@ -29,6 +32,24 @@ function createDriftCorrection(
       ),
     isTimeEstimated: record.isTimeEstimated && anchor.isTimeEstimated,
   });
+}
+
+/**
+ * For a log erased since `anchor`. A fast clock dates its first samples before the anchor, which is
+ * impossible, so they are moved just past it. That is only a lower bound, so estimates stay marked.
+ */
+function createOverlapCorrection(
+  transfer: LogTransfer,
+  anchor: Bookmark,
+): TimeCorrection | undefined {
+  if (anchor.isTimeEstimated || transfer.sampleCount < 2) return undefined;
+  const firstTime = transfer.getNominalTime(0);
+  const overlapSeconds = anchor.time - firstTime;
+  const isDrift =
+    overlapSeconds >= 0 &&
+    overlapSeconds <= transfer.getMaxDriftSeconds(firstTime);
+  const lowerBound = { time: anchor.time + 1, isTimeEstimated: true };
+  return isDrift ? createDriftCorrection(transfer, lowerBound, 0) : undefined;
 }
 
 /** Saves the new samples of one transfer as they arrive. */
@@ -75,6 +96,26 @@ export class TransferSaver {
       : undefined;
     await this.saveFromIndex(anchorIndex + 1, correction);
     return true;
+  }
+
+  /** Saves an entire log that saveAfterAnchor has received without finding `anchor`. */
+  saveUnanchoredLog(anchor: Bookmark): Promise<void> {
+    const { records } = this.transfer;
+    const isEveryRecordNew = findFirstUnsavedIndex(records, anchor) === 0;
+    const correctTime =
+      isEveryRecordNew && createOverlapCorrection(this.transfer, anchor);
+    return this.writer.writeUnsavedRecords(
+      correctTime ? records.map(correctTime) : records,
+    );
+  }
+
+  /** Saves every sample of a log that holds none of the saved ones. */
+  saveErasedLog(anchor: Bookmark): Promise<void> {
+    this.writer.isAnchorLost = true;
+    return this.saveFromIndex(
+      0,
+      createOverlapCorrection(this.transfer, anchor),
+    );
   }
 
   async saveFromIndex(
