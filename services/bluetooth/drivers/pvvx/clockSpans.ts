@@ -45,16 +45,24 @@ function splitAtReadings(
   return spans;
 }
 
+/** Returns the index of the first reading that names one of `records`, or -1. All earlier readings precede them. */
+function findFirstLocatedIndex(
+  records: LogRecord[],
+  readings: ClockReading[],
+): number {
+  return readings.findIndex((reading) => {
+    const { newestKey } = parseLogPosition(reading);
+    // From the end, where a reading usually lies.
+    return records.findLastIndex(({ key }) => key === newestKey) !== -1;
+  });
+}
+
 /** For `records` that end at the newest one. A reading that names none of them therefore precedes them. */
 export function splitNewestRecords(
   records: LogRecord[],
   readings: ClockReading[],
 ): ClockSpan[] {
-  const firstLocatedIndex = readings.findIndex((reading) => {
-    const { newestKey } = parseLogPosition(reading);
-    // From the end, where a reading usually lies.
-    return records.findLastIndex(({ key }) => key === newestKey) !== -1;
-  });
+  const firstLocatedIndex = findFirstLocatedIndex(records, readings);
   return splitAtReadings(
     records,
     readings,
@@ -76,7 +84,11 @@ export function splitOlderRecords(
       reading.logPosition === precedingLogPosition ||
       parseLogPosition(reading).newestKey === EMPTY_LOG_KEY,
   );
-  const spans = splitAtReadings(records, readings, lastPrecedingIndex + 1);
+  const precedingCount = Math.max(
+    lastPrecedingIndex + 1,
+    findFirstLocatedIndex(records, readings),
+  );
+  const spans = splitAtReadings(records, readings, precedingCount);
   const { before, after } = spans.at(-1) ?? {};
   if (!before || !after || !isClockContinuous(before, after)) return null;
   const { time } = records[records.length - 1];
