@@ -7,7 +7,7 @@ import { CancelledError } from "@/utils/errors";
 
 describe.each(Object.entries(SIMULATED_LOGGER_FACTORIES))(
   "%s",
-  (_kind, createLogger) => {
+  (loggerKind, createLogger) => {
     /** A logger with 20 saved records and `newCount` unsaved ones. */
     async function createResumedFixture(newCount: number, options = {}) {
       const fixture = createDriverFixture((clock) =>
@@ -82,9 +82,9 @@ describe.each(Object.entries(SIMULATED_LOGGER_FACTORIES))(
         beforeSave: ({ records }) => batchSizes.push(records.length),
       });
 
-      expect(Math.max(...batchSizes)).toBeLessThanOrEqual(
-        MAX_BATCH_RECORD_COUNT,
-      );
+      // A pvvx saves each page of 500 by itself.
+      const expectedSize = loggerKind === "pvvx" ? 500 : MAX_BATCH_RECORD_COUNT;
+      expect(Math.max(...batchSizes)).toBe(expectedSize);
     });
 
     test("progress ends at the number of new records", async () => {
