@@ -8,7 +8,7 @@ interface PreparedQuery<Result> {
   execute(params?: QueryParams): Promise<Result>;
 }
 
-/** Builds a Drizzle query once for each connection. Building a small query takes ten times as long as running it. */
+/** Builds a Drizzle query once for each connection. Building a small query takes longer than running it. */
 export function definePreparedQuery<Result>(
   buildQuery: (orm: DatabaseHandle["orm"]) => {
     prepare(): PreparedQuery<Result>;
